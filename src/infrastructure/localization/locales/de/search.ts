@@ -1,0 +1,3 @@
+import type { Strings } from '../../keys';
+
+export const search: Strings['search'] = {};

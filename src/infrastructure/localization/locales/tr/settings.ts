@@ -1,0 +1,3 @@
+import type { Strings } from '../../keys';
+
+export const settings: Strings['settings'] = {};
