@@ -1,0 +1,40 @@
+export type PermissionName = 'camera' | 'location' | 'notifications';
+export type PermissionStatus = 'undetermined' | 'granted' | 'denied';
+export type GpsBehavior = 'answers' | 'silent' | 'off';
+
+export interface StoredNotification {
+  id: string;
+  /** Milliseconds since the epoch. */
+  at: number;
+  title: string;
+  body: string;
+  target: string;
+}
+
+/** What a phone's system remembers while the app is not running. Plain JSON. */
+export interface PhoneState {
+  clockOffset: number;
+  hasScreenLock: boolean;
+  permissions: Record<PermissionName, PermissionStatus>;
+  gps: GpsBehavior;
+  storageFull: boolean;
+  printingFails: boolean;
+  scheduled: StoredNotification[];
+  delivered: StoredNotification[];
+}
+
+export const NEW_PHONE: PhoneState = {
+  clockOffset: 0,
+  hasScreenLock: true,
+  permissions: { camera: 'undetermined', location: 'undetermined', notifications: 'undetermined' },
+  gps: 'answers',
+  storageFull: false,
+  printingFails: false,
+  scheduled: [],
+  delivered: [],
+};
+
+export interface PhoneStore {
+  get(): PhoneState;
+  update(change: Partial<PhoneState>): void;
+}
