@@ -42,3 +42,8 @@ export const failAs =
     const { key, values } = toProblem(error, otherwise);
     throw new ProblemError(key, values, { cause: error });
   };
+
+export function found<Row>(row: Row | undefined): Row {
+  if (row === undefined) throw new ProblemError('problems.notFound');
+  return row;
+}
