@@ -1,3 +1,39 @@
 import type { Strings } from '../../keys';
 
-export const common: Strings['common'] = {};
+export const common: Strings['common'] = {
+  save: 'Speichern',
+  cancel: 'Abbrechen',
+  delete: 'Löschen',
+  edit: 'Bearbeiten',
+  remove: 'Entfernen',
+  back: 'Zurück',
+  next: 'Weiter',
+  close: 'Schließen',
+  done: 'Fertig',
+  retry: 'Erneut versuchen',
+  dismiss: 'Ausblenden',
+  undo: 'Rückgängig',
+  yes: 'Ja',
+  no: 'Nein',
+  openSettings: 'Einstellungen öffnen',
+  loading: 'Wird geladen',
+  loadFailed: 'Das ließ sich nicht öffnen',
+  quickActions: 'Schnellaktionen',
+  step: 'Schritt %{number} von %{total}',
+  crash: {
+    title: 'Diese Ansicht funktioniert gerade nicht',
+    message: 'Alles, was du gespeichert hast, ist sicher.',
+    action: 'Zurückgehen',
+  },
+  field: {
+    required: 'Fülle dieses Feld aus.',
+    requiredHint: 'Pflichtfeld',
+    invalid: 'Prüfe diese Eingabe.',
+    tooLong: 'Verwende höchstens %{count} Zeichen.',
+    dayRequired: 'Wähle ein Datum.',
+    chooseDay: 'Datum wählen',
+    chooseTime: 'Zeit wählen',
+    clear: 'Leeren',
+    clearNamed: '%{label} leeren',
+  },
+};

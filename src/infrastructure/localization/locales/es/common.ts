@@ -1,3 +1,39 @@
 import type { Strings } from '../../keys';
 
-export const common: Strings['common'] = {};
+export const common: Strings['common'] = {
+  save: 'Guardar',
+  cancel: 'Cancelar',
+  delete: 'Eliminar',
+  edit: 'Editar',
+  remove: 'Quitar',
+  back: 'Atrás',
+  next: 'Siguiente',
+  close: 'Cerrar',
+  done: 'Listo',
+  retry: 'Reintentar',
+  dismiss: 'Descartar',
+  undo: 'Deshacer',
+  yes: 'Sí',
+  no: 'No',
+  openSettings: 'Abrir ajustes',
+  loading: 'Cargando',
+  loadFailed: 'No se pudo abrir',
+  quickActions: 'Acciones rápidas',
+  step: 'Paso %{number} de %{total}',
+  crash: {
+    title: 'Esta pantalla dejó de funcionar',
+    message: 'Todo lo que guardaste está a salvo.',
+    action: 'Volver',
+  },
+  field: {
+    required: 'Completa este campo.',
+    requiredHint: 'Obligatorio',
+    invalid: 'Revisa este dato.',
+    tooLong: 'Usa como máximo %{count} caracteres.',
+    dayRequired: 'Elige una fecha.',
+    chooseDay: 'Elegir fecha',
+    chooseTime: 'Elegir hora',
+    clear: 'Borrar',
+    clearNamed: 'Borrar %{label}',
+  },
+};

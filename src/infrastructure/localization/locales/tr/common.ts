@@ -1,3 +1,39 @@
 import type { Strings } from '../../keys';
 
-export const common: Strings['common'] = {};
+export const common: Strings['common'] = {
+  save: 'Kaydet',
+  cancel: 'Vazgeç',
+  delete: 'Sil',
+  edit: 'Düzenle',
+  remove: 'Kaldır',
+  back: 'Geri',
+  next: 'İleri',
+  close: 'Kapat',
+  done: 'Bitti',
+  retry: 'Yeniden dene',
+  dismiss: 'Gizle',
+  undo: 'Geri al',
+  yes: 'Evet',
+  no: 'Hayır',
+  openSettings: 'Ayarları aç',
+  loading: 'Yükleniyor',
+  loadFailed: 'Bu açılamadı',
+  quickActions: 'Hızlı işlemler',
+  step: 'Adım %{number} / %{total}',
+  crash: {
+    title: 'Bu ekran çalışmayı durdurdu',
+    message: 'Kaydettiğiniz her şey güvende.',
+    action: 'Geri dön',
+  },
+  field: {
+    required: 'Bu alanı doldurun.',
+    requiredHint: 'Zorunlu',
+    invalid: 'Bu bilgiyi kontrol edin.',
+    tooLong: 'En fazla %{count} karakter kullanın.',
+    dayRequired: 'Bir tarih seçin.',
+    chooseDay: 'Tarih seçin',
+    chooseTime: 'Saat seçin',
+    clear: 'Temizle',
+    clearNamed: 'Temizle: %{label}',
+  },
+};
