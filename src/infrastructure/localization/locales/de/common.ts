@@ -33,7 +33,6 @@ export const common: Strings['common'] = {
     dayRequired: 'Wähle ein Datum.',
     chooseDay: 'Datum wählen',
     chooseTime: 'Zeit wählen',
-    clear: 'Leeren',
     clearNamed: '%{label} leeren',
   },
 };

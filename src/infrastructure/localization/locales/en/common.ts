@@ -31,7 +31,6 @@ export const common = {
     dayRequired: 'Choose a date.',
     chooseDay: 'Choose date',
     chooseTime: 'Choose time',
-    clear: 'Clear',
     clearNamed: 'Clear %{label}',
   },
 };

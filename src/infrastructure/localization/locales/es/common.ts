@@ -33,7 +33,6 @@ export const common: Strings['common'] = {
     dayRequired: 'Elige una fecha.',
     chooseDay: 'Elegir fecha',
     chooseTime: 'Elegir hora',
-    clear: 'Borrar',
     clearNamed: 'Borrar %{label}',
   },
 };

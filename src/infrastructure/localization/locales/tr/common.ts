@@ -33,7 +33,6 @@ export const common: Strings['common'] = {
     dayRequired: 'Bir tarih seçin.',
     chooseDay: 'Tarih seçin',
     chooseTime: 'Saat seçin',
-    clear: 'Temizle',
     clearNamed: 'Temizle: %{label}',
   },
 };

@@ -1,0 +1,86 @@
+import { type ReactNode, type Ref, useState } from 'react';
+import { View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { FieldOrder } from '@/components/form/FieldOrder';
+import { makeStyles } from '@/src/infrastructure/theme/makeStyles';
+import { spacing } from '@/src/infrastructure/theme/tokens';
+
+import { column } from './column';
+import { useBottomInset, useContentStyle } from './useContentStyle';
+
+/** Beneath the caret: the rest of its field, and an error. */
+const CARET_CLEARANCE = 56;
+
+interface ScreenProps {
+  header?: ReactNode;
+  /** False for a list or a viewer, which then gets the whole column without padding. See `useContentStyle`. */
+  scroll?: boolean;
+  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
+  /** Pinned above the home bar or the keyboard. */
+  footer?: ReactNode;
+  fab?: ReactNode;
+  children: ReactNode;
+}
+
+export function Screen({ header, scroll = true, scrollRef, footer, fab, children }: ScreenProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const bottomInset = useBottomInset();
+  const contentStyle = useContentStyle({ fab: !!fab, footer: !!footer });
+  const [footerHeight, setFooterHeight] = useState(0);
+  const aboveKeyboard = footer ? footerHeight : 0;
+
+  return (
+    <View style={[styles.screen, { paddingLeft: insets.left, paddingRight: insets.right }]}>
+      <View style={[!!header && styles.header, { paddingTop: insets.top }]}>{header}</View>
+      <FieldOrder>
+        {scroll ? (
+          <KeyboardAwareScrollView
+            ref={scrollRef}
+            bottomOffset={aboveKeyboard + CARET_CLEARANCE}
+            keyboardShouldPersistTaps="handled"
+            style={styles.fill}
+            contentContainerStyle={contentStyle}
+          >
+            {children}
+          </KeyboardAwareScrollView>
+        ) : (
+          <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={aboveKeyboard} style={styles.column}>
+            {children}
+          </KeyboardAvoidingView>
+        )}
+      </FieldOrder>
+      {!!fab && <View style={[styles.fab, { bottom: bottomInset + aboveKeyboard + spacing.lg }]}>{fab}</View>}
+      {!!footer && (
+        <KeyboardStickyView offset={{ opened: bottomInset }} style={[styles.footer, { paddingBottom: bottomInset }]}>
+          <View style={styles.footerContent} onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
+            {footer}
+          </View>
+        </KeyboardStickyView>
+      )}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.page },
+  header: { backgroundColor: colors.header },
+  fill: { flex: 1 },
+  column: { ...column, flex: 1 },
+  fab: {
+    ...column,
+    position: 'absolute',
+    alignItems: 'flex-end',
+    paddingHorizontal: spacing.gutter,
+    pointerEvents: 'box-none',
+  },
+  footer: { borderTopWidth: 1, borderColor: colors.border, backgroundColor: colors.card },
+  footerContent: { ...column, gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingVertical: spacing.md },
+}));
