@@ -1,7 +1,7 @@
 import type { FieldValues } from 'react-hook-form';
 
 import { useLocalizer } from '@/src/infrastructure/localization/useLocalizer';
-import { dayOf, instantOn } from '@/src/shared/day';
+import { type Day, dayOf, instantOn } from '@/src/shared/day';
 
 import { FieldFrame } from './FieldFrame';
 import { PickerBox } from './PickerBox';
@@ -15,7 +15,7 @@ export function DayField<Values extends FieldValues, Output>({
   ...frame
 }: FieldProps<Values, Output> & { clearable?: boolean }) {
   const { format } = useLocalizer();
-  const { value, onChange, setFocusTarget, error } = useField(control, name);
+  const { value, onChange, setFocusTarget, error } = useField<Day | null, Values, Output>(control, name);
   return (
     <FieldFrame {...frame} error={error}>
       <PickerBox

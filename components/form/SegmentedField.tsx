@@ -12,7 +12,7 @@ export function SegmentedField<Values extends FieldValues, Output>({
   options,
   ...frame
 }: FieldProps<Values, Output> & { options: readonly Choice<ChoiceValue>[] }) {
-  const { value, onChange, error } = useField(control, name);
+  const { value, onChange, error } = useField<ChoiceValue | null, Values, Output>(control, name);
   return (
     <FieldFrame {...frame} error={error}>
       <SegmentedControl label={frame.label} options={options} value={value} onChange={onChange} />

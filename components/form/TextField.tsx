@@ -37,7 +37,7 @@ export function TextField<Values extends FieldValues, Output>({
   ...props
 }: TextFieldProps<Values, Output>) {
   const { t } = useLocalizer();
-  const { value, onChange, onBlur, setFocusTarget, error } = useField(control, name);
+  const { value, onChange, onBlur, setFocusTarget, error } = useField<string | null, Values, Output>(control, name);
   const [input, setInput] = useState<TextInput | null>(null);
   const next = useNextInput(input);
   useImperativeHandle(setFocusTarget, () => input, [input]);

@@ -14,7 +14,7 @@ const PLAIN_DAY = '2025-01-15';
 /** Holds a time of day as 'HH:mm'. */
 export function TimeField<Values extends FieldValues, Output>({ control, name, ...frame }: FieldProps<Values, Output>) {
   const { format } = useLocalizer();
-  const { value, onChange, setFocusTarget, error } = useField(control, name);
+  const { value, onChange, setFocusTarget, error } = useField<string | null, Values, Output>(control, name);
   const instant = value ? parseISO(`${PLAIN_DAY}T${value}`) : null;
   return (
     <FieldFrame {...frame} error={error}>

@@ -15,6 +15,6 @@ export function ToggleField<Values extends FieldValues, Output>({
   hint,
   ...row
 }: ToggleFieldProps<Values, Output>) {
-  const { value, onChange } = useField(control, name);
+  const { value, onChange } = useField<boolean, Values, Output>(control, name);
   return <ToggleRow {...row} title={label} subtitle={hint} value={!!value} onChange={onChange} />;
 }

@@ -13,7 +13,7 @@ export interface FieldProps<Values extends FieldValues, Output> {
 }
 
 /** A form's field, with its error in the driver's language. */
-export function useField<Values extends FieldValues, Output>(
+export function useField<Value, Values extends FieldValues, Output>(
   control: Control<Values, unknown, Output>,
   name: FieldPath<Values>,
 ) {
@@ -23,5 +23,5 @@ export function useField<Values extends FieldValues, Output>(
     fieldState,
   } = useController({ control, name });
   const problem = fieldState.error && readMessage(fieldState.error.message);
-  return { value, onChange, onBlur, setFocusTarget, error: problem && t(problem.key, problem.values) };
+  return { value: value as Value, onChange, onBlur, setFocusTarget, error: problem && t(problem.key, problem.values) };
 }

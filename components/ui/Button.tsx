@@ -7,6 +7,7 @@ import { useTheme } from '@/src/infrastructure/theme/useTheme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
+import { useLasting } from './useLasting';
 import { usePress } from './usePress';
 
 export type ButtonVariant = 'primary' | 'accent' | 'outline' | 'text' | 'danger' | 'dangerText' | 'onBrand';
