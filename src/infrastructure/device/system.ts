@@ -72,6 +72,7 @@ export interface SystemLinks {
 export interface Display {
   /** What this system calls confining the phone to one app. */
   pinning: 'guidedAccess' | 'appPinning';
+  hasNativeAnimations: boolean;
   keepAwake(): Unsubscribe;
   /** Keeps the app's content out of the app switcher. Call it on each return to the foreground. */
   hideFromSwitcher(): Promise<void>;

@@ -1,3 +1,19 @@
 import type { Strings } from '../../keys';
 
-export const shell: Strings['shell'] = {};
+export const shell: Strings['shell'] = {
+  tabs: {
+    vault: 'Tresor',
+    maintenance: 'Wartung',
+    accidents: 'Unfälle',
+    settings: 'Einstellungen',
+  },
+  quickActions: {
+    title: 'Was brauchst du?',
+  },
+  discard: {
+    title: 'Änderungen verwerfen?',
+    message: 'Deine Eingaben sind noch nicht gespeichert.',
+    confirm: 'Verwerfen',
+    cancel: 'Weiter bearbeiten',
+  },
+};

@@ -1,1 +1,3 @@
-export const images = {};
+export const images = {
+  damaged: 'This image is damaged and can’t be shown.',
+};

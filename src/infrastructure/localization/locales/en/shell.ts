@@ -1,1 +1,17 @@
-export const shell = {};
+export const shell = {
+  tabs: {
+    vault: 'Vault',
+    maintenance: 'Maintenance',
+    accidents: 'Accidents',
+    settings: 'Settings',
+  },
+  quickActions: {
+    title: 'What do you need?',
+  },
+  discard: {
+    title: 'Discard your changes?',
+    message: 'What you entered here hasn’t been saved.',
+    confirm: 'Discard',
+    cancel: 'Keep editing',
+  },
+};

@@ -1,0 +1,49 @@
+import { StatusBar } from 'expo-status-bar';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { useEffect } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+
+import { ErrorBoundary } from '@/components/ui/ErrorBoundary';
+import { OverlayHost } from '@/components/ui/OverlayHost';
+import { Spinner } from '@/components/ui/Spinner';
+import { BrandPage } from '@/src/features/lock/presentation/components/BrandPage';
+import { PrivacyCover } from '@/src/features/lock/presentation/components/PrivacyCover';
+import { VaultTroubleScreen } from '@/src/features/lock/presentation/screens/VaultTroubleScreen';
+import { AppThemeProvider } from '@/src/infrastructure/theme/AppThemeProvider';
+import { useTheme } from '@/src/infrastructure/theme/useTheme';
+import { useSessionState } from '@/src/infrastructure/vault/ServicesContext';
+
+import { RootNavigator } from './navigation/RootNavigator';
+
+export function UnlockedApp() {
+  const { scheme, colors } = useTheme();
+  const session = useSessionState();
+
+  useEffect(() => {
+    void setBackgroundColorAsync(colors.page);
+  }, [colors.page]);
+
+  return (
+    <GestureHandlerRootView>
+      <KeyboardProvider>
+        <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+        <PrivacyCover>
+          <ErrorBoundary>
+            <OverlayHost>
+              {session.status === 'open' && <RootNavigator key={session.vault.id} />}
+              {session.status === 'trouble' && <VaultTroubleScreen trouble={session.trouble} />}
+              {session.status === 'closed' && (
+                <AppThemeProvider scheme="dark">
+                  <BrandPage>
+                    <Spinner />
+                  </BrandPage>
+                </AppThemeProvider>
+              )}
+            </OverlayHost>
+          </ErrorBoundary>
+        </PrivacyCover>
+      </KeyboardProvider>
+    </GestureHandlerRootView>
+  );
+}

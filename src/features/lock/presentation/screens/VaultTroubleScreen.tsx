@@ -1,0 +1,43 @@
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Screen } from '@/components/ui/Screen';
+import { useConfirm } from '@/components/ui/useConfirm';
+import { EmergencyCallButton } from '@/src/features/emergency/presentation/EmergencyCallButton';
+import { useLocalizer } from '@/src/infrastructure/localization/useLocalizer';
+import { useServices } from '@/src/infrastructure/vault/ServicesContext';
+import type { VaultTrouble } from '@/src/infrastructure/vault/Vault';
+
+/** Troubles that trying again may never mend. */
+const MAY_BE_LOST: VaultTrouble[] = ['keyMissing', 'wrongKey', 'recordsMissing', 'unreadable'];
+
+export function VaultTroubleScreen({ trouble }: { trouble: VaultTrouble }) {
+  const { t } = useLocalizer();
+  const { session } = useServices();
+  const confirm = useConfirm();
+
+  async function startFresh() {
+    const confirmed = await confirm({
+      title: t('lock.fresh.title'),
+      message: t('lock.fresh.message'),
+      confirmLabel: t('lock.fresh.confirm'),
+      destructive: true,
+    });
+    if (confirmed) await session.erase();
+  }
+
+  return (
+    <Screen footer={<EmergencyCallButton variant="outline" />}>
+      <EmptyState
+        icon="lock-alert"
+        tone="amber"
+        title={t(`lock.trouble.${trouble}.title`)}
+        message={t(`lock.trouble.${trouble}.message`)}
+        action={{ label: t('common.retry'), onPress: session.open }}
+      >
+        {MAY_BE_LOST.includes(trouble) && (
+          <Button variant="dangerText" label={t('lock.fresh.action')} onPress={startFresh} />
+        )}
+      </EmptyState>
+    </Screen>
+  );
+}
