@@ -1,14 +1,15 @@
-import { MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+// Paper's Babel plugin has no path for its MD3 themes, so importing one would bundle the whole library.
+import { DefaultTheme as base, type MD3Theme } from 'react-native-paper';
 
 import { cached } from '@/src/shared/cached';
 
 import { fontFamilies, type Scheme, themes } from './tokens';
 
 export const paperTheme = cached((scheme: Scheme): MD3Theme => {
-  const base = scheme === 'dark' ? MD3DarkTheme : MD3LightTheme;
   const { colors } = themes[scheme];
   return {
     ...base,
+    dark: scheme === 'dark',
     fonts: { ...base.fonts, default: { ...base.fonts.default, fontFamily: fontFamilies.regular } },
     colors: {
       ...base.colors,
