@@ -3,20 +3,19 @@ import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core
 import { vehicles } from '@/src/features/vehicles/data/tables';
 import { flag, words } from '@/src/infrastructure/database/columns';
 
+import { FUEL_UNITS } from '../domain/LogEntry';
+
 const ownedByVehicle = () => ({
   id: text().primaryKey(),
   vehicleId: text()
     .notNull()
     .references(() => vehicles.id, { onDelete: 'cascade' }),
-  createdAt: text().notNull(),
 });
 
 const logged = () => ({
   ...ownedByVehicle(),
   date: text().notNull(),
-  /** In the vehicle's unit. Null only where an imported row had none. */
   odometer: integer(),
-  /** In the currency's smallest unit. */
   costMinor: integer(),
   currency: words(),
 });
@@ -27,22 +26,28 @@ export const readings = sqliteTable(
     ...logged(),
     note: words(),
     fuelQuantity: real(),
-    fuelUnit: text({ enum: ['l', 'usGal', 'ukGal', 'kg', 'kWh'] }),
+    fuelUnit: text({ enum: FUEL_UNITS }),
     fullTank: flag(false),
-    /** An earlier fill-up was never logged, so no economy is worked out up to this one. */
     missedFillUp: flag(false),
   },
   (table) => [
-    index('readings_by_date').on(table.vehicleId, table.date),
+    index('readings_by_date').on(table.vehicleId, table.date, table.odometer),
     index('readings_by_odometer').on(table.vehicleId, table.odometer),
   ],
 );
 
 export const services = sqliteTable(
   'services',
-  { ...logged(), serviceType: text().notNull(), shop: words(), notes: words() },
+  {
+    ...logged(),
+    serviceType: text().notNull(),
+    /** The type's `jobsOf` between bars, as in "|oil|wax|", by which a schedule finds its last service. */
+    jobs: text().notNull(),
+    shop: words(),
+    notes: words(),
+  },
   (table) => [
-    index('services_by_date').on(table.vehicleId, table.date),
+    index('services_by_date').on(table.vehicleId, table.date, table.odometer),
     index('services_by_odometer').on(table.vehicleId, table.odometer),
   ],
 );
@@ -55,6 +60,9 @@ export const schedules = sqliteTable(
     everyDistance: integer(),
     everyMonths: integer(),
     remindEnabled: flag(true),
+    /** Counted from here until such a service is logged. */
+    startedOn: text().notNull(),
+    startOdometer: integer(),
   },
   (table) => [index('schedules_by_vehicle').on(table.vehicleId)],
 );

@@ -56,7 +56,6 @@ CREATE INDEX `images_by_report` ON `images` (`report_id`);--> statement-breakpoi
 CREATE TABLE `readings` (
 	`id` text PRIMARY KEY NOT NULL,
 	`vehicle_id` text NOT NULL,
-	`created_at` text NOT NULL,
 	`date` text NOT NULL,
 	`odometer` integer,
 	`cost_minor` integer,
@@ -69,16 +68,17 @@ CREATE TABLE `readings` (
 	FOREIGN KEY (`vehicle_id`) REFERENCES `vehicles`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
-CREATE INDEX `readings_by_date` ON `readings` (`vehicle_id`,`date`);--> statement-breakpoint
+CREATE INDEX `readings_by_date` ON `readings` (`vehicle_id`,`date`,`odometer`);--> statement-breakpoint
 CREATE INDEX `readings_by_odometer` ON `readings` (`vehicle_id`,`odometer`);--> statement-breakpoint
 CREATE TABLE `schedules` (
 	`id` text PRIMARY KEY NOT NULL,
 	`vehicle_id` text NOT NULL,
-	`created_at` text NOT NULL,
 	`service_type` text NOT NULL,
 	`every_distance` integer,
 	`every_months` integer,
 	`remind_enabled` integer DEFAULT true NOT NULL,
+	`started_on` text NOT NULL,
+	`start_odometer` integer,
 	FOREIGN KEY (`vehicle_id`) REFERENCES `vehicles`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
@@ -86,18 +86,18 @@ CREATE INDEX `schedules_by_vehicle` ON `schedules` (`vehicle_id`);--> statement-
 CREATE TABLE `services` (
 	`id` text PRIMARY KEY NOT NULL,
 	`vehicle_id` text NOT NULL,
-	`created_at` text NOT NULL,
 	`date` text NOT NULL,
 	`odometer` integer,
 	`cost_minor` integer,
 	`currency` text DEFAULT '' NOT NULL,
 	`service_type` text NOT NULL,
+	`jobs` text NOT NULL,
 	`shop` text DEFAULT '' NOT NULL,
 	`notes` text DEFAULT '' NOT NULL,
 	FOREIGN KEY (`vehicle_id`) REFERENCES `vehicles`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
-CREATE INDEX `services_by_date` ON `services` (`vehicle_id`,`date`);--> statement-breakpoint
+CREATE INDEX `services_by_date` ON `services` (`vehicle_id`,`date`,`odometer`);--> statement-breakpoint
 CREATE INDEX `services_by_odometer` ON `services` (`vehicle_id`,`odometer`);--> statement-breakpoint
 CREATE TABLE `settings` (
 	`id` integer PRIMARY KEY NOT NULL,

@@ -1,0 +1,64 @@
+import { and, eq } from 'drizzle-orm/sql/expressions';
+import { sql as raw } from 'drizzle-orm/sql/sql';
+
+import { listImages, setImages } from '@/src/features/images/data/imageRepository';
+import { images } from '@/src/features/images/data/tables';
+import type { StoredImage } from '@/src/features/images/domain/StoredImage';
+import type { Sql } from '@/src/infrastructure/database/Database';
+import { found } from '@/src/shared/problem';
+
+import type { Service } from '../domain/LogEntry';
+import { jobsOf } from '../domain/serviceKinds';
+import { EVERY_ROW, inBatches, newestFirst } from './logQueries';
+import { services } from './tables';
+
+export type ListedService = Service & { hasReceipt: boolean };
+
+export type ServiceWithReceipts = Service & { receipts: StoredImage[] };
+
+const { id, vehicleId, date, odometer, costMinor, currency, serviceType, shop, notes } = services;
+const SERVICE = { id, vehicleId, date, odometer, costMinor, currency, serviceType, shop, notes };
+
+const toRow = (service: Service) => ({ ...service, jobs: `|${jobsOf(service.serviceType).join('|')}|` });
+
+export function listServices(sql: Sql, vehicleId: string, page = EVERY_ROW): Promise<ListedService[]> {
+  const receipts = sql.select({ id: images.id }).from(images).where(eq(images.serviceId, services.id));
+  return sql
+    .select({ ...SERVICE, hasReceipt: raw`exists ${receipts}`.mapWith(Boolean) })
+    .from(services)
+    .where(eq(services.vehicleId, vehicleId))
+    .orderBy(...newestFirst(services))
+    .limit(page.limit)
+    .offset(page.offset);
+}
+
+export async function findService(sql: Sql, id: string): Promise<ServiceWithReceipts> {
+  const service = found(await sql.select(SERVICE).from(services).where(eq(services.id, id)).get());
+  return { ...service, receipts: await listImages(sql, 'serviceId', id) };
+}
+
+/** The newest service that did every job this type names. */
+export function findLastOfType(sql: Sql, vehicleId: string, type: string): Promise<Service | undefined> {
+  const didEachJob = jobsOf(type).map((job) => raw`instr(${services.jobs}, ${`|${job}|`}) > 0`);
+  return sql
+    .select(SERVICE)
+    .from(services)
+    .where(and(eq(services.vehicleId, vehicleId), ...didEachJob))
+    .orderBy(...newestFirst(services))
+    .limit(1)
+    .get();
+}
+
+export async function saveService(sql: Sql, { receipts, ...service }: ServiceWithReceipts): Promise<void> {
+  const row = toRow(service);
+  await sql.insert(services).values(row).onConflictDoUpdate({ target: services.id, set: row });
+  await setImages(sql, 'serviceId', service.id, receipts);
+}
+
+export async function addServices(sql: Sql, added: Service[]): Promise<void> {
+  for (const batch of inBatches(added)) await sql.insert(services).values(batch.map(toRow));
+}
+
+export async function deleteService(sql: Sql, id: string): Promise<void> {
+  await sql.delete(services).where(eq(services.id, id));
+}

@@ -1,0 +1,52 @@
+import type { Day } from '@/src/shared/day';
+import type { Money } from '@/src/shared/money';
+
+/** What readings and services share. */
+export interface LogEntry {
+  id: string;
+  vehicleId: string;
+  date: Day;
+  /** In the vehicle's unit. Null where an imported row had none. */
+  odometer: number | null;
+  /** In the currency's smallest unit. */
+  costMinor: number | null;
+  currency: string;
+}
+
+export const FUEL_UNITS = ['l', 'usGal', 'ukGal', 'kWh', 'kg'] as const;
+
+export type FuelUnit = (typeof FUEL_UNITS)[number];
+
+/** A mileage reading. With a `fuelUnit` it is a fill-up, and its cost is the total paid. */
+export interface Reading extends LogEntry {
+  note: string;
+  fuelQuantity: number | null;
+  fuelUnit: FuelUnit | null;
+  fullTank: boolean;
+  /** An earlier fill-up was never logged, so no economy is worked out up to this one. */
+  missedFillUp: boolean;
+}
+
+export interface Service extends LogEntry {
+  /** As the driver wrote it. */
+  serviceType: string;
+  shop: string;
+  notes: string;
+}
+
+export interface OdometerPoint {
+  date: Day;
+  odometer: number;
+}
+
+export const NO_FUEL = {
+  costMinor: null,
+  currency: '',
+  fuelQuantity: null,
+  fuelUnit: null,
+  fullTank: false,
+  missedFillUp: false,
+} satisfies Partial<Reading>;
+
+export const costOf = ({ costMinor, currency }: Pick<LogEntry, 'costMinor' | 'currency'>): Money | null =>
+  costMinor === null ? null : { minor: costMinor, currency };

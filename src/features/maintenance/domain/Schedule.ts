@@ -1,0 +1,10 @@
+/** "Every 5,000 mi or 6 months, whichever comes first." At least one of the two is set. */
+export interface Schedule {
+  id: string;
+  vehicleId: string;
+  serviceType: string;
+  /** In the vehicle's unit. */
+  everyDistance: number | null;
+  everyMonths: number | null;
+  remindEnabled: boolean;
+}
