@@ -1,1 +1,56 @@
-export const accidents = {};
+export const accidents = {
+  road: {
+    dry: 'Dry',
+    wet: 'Wet',
+    snow: 'Snow',
+    ice: 'Ice',
+    gravel: 'Gravel',
+    other: 'Other',
+  },
+  condition: {
+    drivable: 'Drivable',
+    towed: 'Towed',
+  },
+  maneuver: {
+    parked: 'Parked or stopped',
+    leavingSpace: 'Leaving a space or opening a door',
+    parking: 'Parking',
+    leavingLot: 'Leaving a lot or private ground',
+    enteringLot: 'Entering a lot or private ground',
+    enteringRoundabout: 'Entering a roundabout',
+    onRoundabout: 'On a roundabout',
+    hitFromBehind: 'Hit from behind',
+    hitVehicleAhead: 'Ran into the vehicle ahead',
+    otherLane: 'Same direction, another lane',
+    changingLanes: 'Changing lanes',
+    overtaking: 'Overtaking',
+    turningRight: 'Turning right',
+    turningLeft: 'Turning left',
+    reversing: 'Reversing',
+    oncomingLane: 'In the oncoming lane',
+    fromRight: 'Coming from the right',
+    ignoredSignal: 'Did not stop for a sign or red light',
+  },
+  involvement: {
+    myVehicle: 'In my vehicle',
+    otherVehicle: 'In another vehicle',
+    onFoot: 'On foot',
+    cycling: 'On a bike or scooter',
+  },
+  category: {
+    scene: 'Scene',
+    damage: 'Damage',
+  },
+  shot: {
+    wholeScene: 'Whole scene',
+    myDamage: 'My damage',
+    theirDamage: 'Their damage',
+    theirPlate: 'Their plate',
+    theirInsurance: 'Their insurance card',
+  },
+  status: {
+    draft: 'Draft',
+    ready: 'Ready',
+    shared: 'Shared',
+  },
+};
