@@ -15,9 +15,9 @@ export function freshPhone(options?) {
 }
 
 /** An open vault on real SQLCipher. The result serves as both `Services` and `VaultContext`. */
-export async function openTestVault(phone = freshPhone()) {
+export async function openTestVault(phone = freshPhone(), migrations?) {
   const { device, controls } = phone;
-  const session = createVaultSession(device);
+  const session = createVaultSession(device, migrations);
   const state = await session.open();
   if (state.status !== 'open') throw new Error(`The vault did not open: ${JSON.stringify(state)}`);
   return { phone, controls, device, session, vault: state.vault, store: createStore({ device, session }) };
