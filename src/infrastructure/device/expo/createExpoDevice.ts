@@ -1,13 +1,11 @@
 import type { Device } from '../Device';
 import { lifecycle } from './lifecycle';
-import { locale } from './locale';
 import { nativeViews } from './views/nativeViews';
 
 /** Each getter evaluates its adapter and Expo module on first use, so that launch pays only for the lock screen. */
 export const createExpoDevice = (): Device => ({
   clock: { now: () => new Date() },
   lifecycle,
-  locale,
   views: nativeViews,
   get sql() {
     return (require('./sql') as typeof import('./sql')).sql;
@@ -38,6 +36,9 @@ export const createExpoDevice = (): Device => ({
   },
   get haptics() {
     return (require('./haptics') as typeof import('./haptics')).haptics;
+  },
+  get locale() {
+    return (require('./locale') as typeof import('./locale')).locale;
   },
   get imageSource() {
     return (require('./imageSource') as typeof import('./imageSource')).imageSource;

@@ -13,6 +13,7 @@ let isBlurArmed = false;
 
 export const display: Display = {
   pinning: Platform.OS === 'ios' ? 'guidedAccess' : 'appPinning',
+  hasNativeAnimations: true,
 
   keepAwake() {
     const tag = freshTag();
