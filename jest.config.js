@@ -1,10 +1,18 @@
 const moduleNameMapper = { '^@/(.*)$': '<rootDir>/$1' };
+const modulePathIgnorePatterns = ['<rootDir>/dev/.phones/', '<rootDir>/(dev/)?dist/'];
+
+// On a phone these resolve to untranspiled sources or ES modules.
+const PHONE_SOURCES = '@?react-native|@?expo|@react-navigation|standard-navigation|@reduxjs|react-redux|immer';
 
 const phoneProject = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/test/phone/**/*.test.{ts,tsx}'],
-  moduleNameMapper,
+  transformIgnorePatterns: [`/node_modules/(?!${PHONE_SOURCES})`, '/node_modules/@react-native/babel-preset/'],
+  clearMocks: true,
+  // Metro follows this package's "react-native" field, which Jest ignores.
+  moduleNameMapper: { ...moduleNameMapper, '^react-native-pdf-renderer$': 'react-native-pdf-renderer/src' },
+  modulePathIgnorePatterns,
 });
 
 module.exports = {
@@ -15,6 +23,7 @@ module.exports = {
       testMatch: ['<rootDir>/test/**/*.test.ts'],
       testPathIgnorePatterns: ['<rootDir>/test/phone/'],
       moduleNameMapper,
+      modulePathIgnorePatterns,
     },
     phoneProject('ios'),
     phoneProject('android'),
