@@ -1,3 +1,11 @@
 import type { Screens } from '@/src/infrastructure/navigation/routes';
 
+import type { DocumentTarget } from '../domain/VaultDocument';
+
+declare module '@/src/infrastructure/navigation/routes' {
+  interface StackRoutes {
+    DocumentForm: DocumentTarget;
+  }
+}
+
 export const documentScreens = {} satisfies Screens;

@@ -11,6 +11,7 @@ export const vehicles = sqliteTable('vehicles', {
   plate: text().notNull(),
   vin: words(),
   unit: text({ enum: ['km', 'mi'] }).notNull(),
+  tint: integer().notNull().default(0),
   archivedAt: text(),
   createdAt: text().notNull(),
   updatedAt: text().notNull(),

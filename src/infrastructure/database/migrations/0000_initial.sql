@@ -195,6 +195,7 @@ CREATE TABLE `vehicles` (
 	`plate` text NOT NULL,
 	`vin` text DEFAULT '' NOT NULL,
 	`unit` text NOT NULL,
+	`tint` integer DEFAULT 0 NOT NULL,
 	`archived_at` text,
 	`created_at` text NOT NULL,
 	`updated_at` text NOT NULL

@@ -1,1 +1,6 @@
-export const vehicles = {};
+export const vehicles = {
+  pick: 'Which vehicle?',
+  archive: {
+    archived: 'Archived',
+  },
+};

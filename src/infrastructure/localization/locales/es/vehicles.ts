@@ -1,3 +1,8 @@
 import type { Strings } from '../../keys';
 
-export const vehicles: Strings['vehicles'] = {};
+export const vehicles: Strings['vehicles'] = {
+  pick: '¿Qué vehículo?',
+  archive: {
+    archived: 'Archivado',
+  },
+};

@@ -1,3 +1,8 @@
 import type { Strings } from '../../keys';
 
-export const vehicles: Strings['vehicles'] = {};
+export const vehicles: Strings['vehicles'] = {
+  pick: 'Hangi araç?',
+  archive: {
+    archived: 'Arşivde',
+  },
+};
