@@ -4,6 +4,7 @@ import { documentScreens } from '@/src/features/documents/presentation/routes';
 import { helpScreens } from '@/src/features/help/presentation/routes';
 import { historyScreens } from '@/src/features/history/presentation/routes';
 import { maintenanceScreens } from '@/src/features/maintenance/presentation/routes';
+import { reportScreens } from '@/src/features/report/presentation/routes';
 import { searchScreens } from '@/src/features/search/presentation/routes';
 import { settingsScreens } from '@/src/features/settings/presentation/routes';
 import { trafficStopScreens } from '@/src/features/traffic-stop/presentation/routes';
@@ -18,6 +19,7 @@ export const screens: Screens = {
   ...helpScreens,
   ...historyScreens,
   ...maintenanceScreens,
+  ...reportScreens,
   ...searchScreens,
   ...settingsScreens,
   ...trafficStopScreens,
