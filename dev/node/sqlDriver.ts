@@ -1,20 +1,25 @@
 import { mkdirSync } from 'node:fs';
 
-import { Database } from '@signalapp/sqlcipher';
+import { Database, type SqliteValue } from '@signalapp/sqlcipher';
 
 import type { SqlConnection, SqlDriver, SqlValue } from '@/src/infrastructure/device/storage';
 
 import { type Disk, pathOf } from './disk';
 
+const QUOTED_OR_COMMENT = /'[^']*'|"[^"]*"|`[^`]*`|\[[^\]]*]|--.*|\/\*[^]*?\*\//g;
+
 /** The binding gives rows as objects. Through a subquery, SQLite renames repeated columns, so that none is lost. */
 const withDistinctColumns = (sql: string) =>
   /^\s*select\b/i.test(sql) ? `SELECT * FROM (${sql.replace(/;\s*$/, '')}\n)` : sql;
+
+const namesAnotherFile = (sql: string) =>
+  /\battach\b|\bvacuum\b[^;]*\binto\b/i.test(sql.replace(QUOTED_OR_COMMENT, ' '));
 
 function rowsOf(database: Database, sql: string, params: SqlValue[]): SqlValue[][] {
   const statement = database.prepare(withDistinctColumns(sql));
   try {
     return statement
-      .all<Record<string, SqlValue>>(params)
+      .all(params as SqliteValue<object>[])
       .map((row) => Object.values(row).map((value) => (Buffer.isBuffer(value) ? new Uint8Array(value) : value)));
   } finally {
     statement.close();
@@ -24,6 +29,7 @@ function rowsOf(database: Database, sql: string, params: SqlValue[]): SqlValue[]
 function connect(database: Database, disk: Disk, close: () => void): SqlConnection {
   /** A full disk has no room for the journal, so every write fails. SQLite itself tells which statements write. */
   function run<Result>(sql: string, action: () => Result): Result {
+    if (namesAnotherFile(sql)) throw new Error('SQL may not name a file, which could lie outside the phone');
     const refusesWrites = disk.isFull() && !/^\s*begin[\s\w]*;?\s*$/i.test(sql);
     if (refusesWrites) database.exec('PRAGMA query_only = ON');
     try {

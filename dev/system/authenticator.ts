@@ -1,16 +1,16 @@
 import type { AppPresence, Authenticator } from '@/src/infrastructure/device/system';
 
-import type { Observable } from './observable';
+import type { Lifecycle } from './lifecycle';
 import type { PhoneStore } from './phoneState';
 
 export function createAuthenticator(
   store: PhoneStore,
-  app: Observable<{ presence: AppPresence }>,
+  { lifecycle, setPresence }: Lifecycle,
   ask: (message: string) => Promise<boolean>,
 ): Authenticator {
   let isPrompting = false;
-  const shift = (from: AppPresence, presence: AppPresence) => {
-    if (app.get().presence === from) app.update({ presence });
+  const shift = (from: AppPresence, to: AppPresence) => {
+    if (lifecycle.current() === from) setPresence(to);
   };
 
   return {

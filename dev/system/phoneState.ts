@@ -1,3 +1,5 @@
+import { createObservable } from '@/src/shared/observable';
+
 export type PermissionName = 'camera' | 'location' | 'notifications';
 export type PermissionStatus = 'undetermined' | 'granted' | 'denied';
 export type GpsBehavior = 'answers' | 'silent' | 'off';
@@ -38,3 +40,11 @@ export interface PhoneStore {
   get(): PhoneState;
   update(change: Partial<PhoneState>): void;
 }
+
+export function createPhoneStore<State extends PhoneState>(initial: State) {
+  const { get, set, subscribe } = createObservable(initial);
+  return { get, subscribe, update: (change: Partial<State>) => set({ ...get(), ...change }) };
+}
+
+/** Where a browser's local storage holds its phone's state. */
+export const PROFILE_KEY = 'devPhone';

@@ -1,9 +1,9 @@
-import type { AppLifecycle, AppPresence, Clock } from '@/src/infrastructure/device/system';
+import type { Clock } from '@/src/infrastructure/device/system';
 
 import { createAuthenticator } from './authenticator';
+import { createLifecycle } from './lifecycle';
 import { createLocator } from './locator';
 import { createNotifications } from './notifications';
-import { createObservable } from './observable';
 import { createPermissions } from './permissions';
 import type { PermissionName, PhoneStore } from './phoneState';
 
@@ -16,14 +16,10 @@ interface Surroundings {
 
 /** The system services of a stand-in phone, and the levers that move them. */
 export function createPhoneSystem(store: PhoneStore, surroundings: Surroundings) {
-  const app = createObservable<{ presence: AppPresence }>({ presence: 'active' });
+  const app = createLifecycle();
   const clock: Clock = { now: () => new Date(surroundings.realTime() + store.get().clockOffset) };
   const permissions = createPermissions(store, surroundings.askPermission);
   const notifications = createNotifications(store, clock, permissions);
-  const lifecycle: AppLifecycle = {
-    current: () => app.get().presence,
-    onChange: (listener) => app.subscribe(({ presence }) => listener(presence)),
-  };
 
   function moveClock(seconds: number): void {
     store.update({ clockOffset: store.get().clockOffset + Math.round(seconds * 1000) });
@@ -33,7 +29,7 @@ export function createPhoneSystem(store: PhoneStore, surroundings: Surroundings)
   return {
     services: {
       clock,
-      lifecycle,
+      lifecycle: app.lifecycle,
       notifier: notifications.notifier,
       authenticator: createAuthenticator(store, app, surroundings.askToAuthenticate),
       locator: createLocator(store, permissions),
@@ -43,13 +39,10 @@ export function createPhoneSystem(store: PhoneStore, surroundings: Surroundings)
     tapNotification: notifications.tap,
     moveClock,
     setClock: (to: Date | string | number) => moveClock((new Date(to).getTime() - clock.now().getTime()) / 1000),
-    setPresence(presence: AppPresence) {
-      if (presence !== app.get().presence) app.update({ presence });
-    },
+    setPresence: app.setPresence,
     forgetApp() {
-      app.dropListeners();
+      app.restart();
       notifications.dropListeners();
-      app.update({ presence: 'active' });
     },
   };
 }

@@ -5,12 +5,18 @@ import path from 'node:path';
 import { createCipher } from '@/dev/node/cipher';
 import { pathOf } from '@/dev/node/disk';
 import { createPhoneStorage } from '@/dev/node/phoneStorage';
-import { createObservable } from '@/dev/system/observable';
-import { type GpsBehavior, NEW_PHONE, type PermissionName, type StoredNotification } from '@/dev/system/phoneState';
+import {
+  createPhoneStore,
+  type GpsBehavior,
+  NEW_PHONE,
+  type PermissionName,
+  type StoredNotification,
+} from '@/dev/system/phoneState';
 import { createPhoneSystem } from '@/dev/system/phoneSystem';
 import type { Device } from '@/src/infrastructure/device/Device';
 import type { PhoneLocale } from '@/src/infrastructure/device/system';
 
+import { filesUnder } from './filesUnder';
 import { createTestImageEditor } from './testImageEditor';
 import { createTestOutputs } from './testOutputs';
 import { createTestPickers } from './testPickers';
@@ -38,7 +44,7 @@ export function createTestPhone(options: TestPhoneOptions = {}) {
   const permissionPrompts: PermissionName[] = [];
   const refusedPermissions = new Set<PermissionName>();
 
-  const store = createObservable(NEW_PHONE);
+  const store = createPhoneStore(NEW_PHONE);
   const system = createPhoneSystem(store, {
     realTime: () => startTime,
     async askToAuthenticate(message) {
@@ -106,6 +112,7 @@ export function createTestPhone(options: TestPhoneOptions = {}) {
     folder,
     controls,
     pathOf: (uri: string) => pathOf({ folder }, uri),
+    files: () => filesUnder(folder),
     /** Kills the app: open transactions are lost and listeners dropped. The same device then serves the next launch. */
     relaunch(): Device {
       storage.closeConnections();

@@ -1,0 +1,13 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+
+const COMMANDS = ['chromium', 'chromium-browser', 'google-chrome', 'chrome.exe'];
+const MAC_CHROMIUM = '/Applications/Chromium.app/Contents/MacOS/Chromium';
+
+/** Playwright's launch options for `CHROMIUM_PATH`, else a Chromium on `PATH`, else an installed Chrome. */
+export function installedChromium(): { executablePath: string } | { channel: 'chrome' } {
+  const folders: string[] = (process.env.PATH ?? '').split(path.delimiter);
+  const onPath = COMMANDS.flatMap((command) => folders.map((folder) => path.join(folder, command)));
+  const executablePath = process.env.CHROMIUM_PATH || [...onPath, MAC_CHROMIUM].find(existsSync);
+  return executablePath ? { executablePath } : { channel: 'chrome' };
+}

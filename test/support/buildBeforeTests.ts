@@ -1,0 +1,5 @@
+import { buildDevPhone } from './webBuild';
+
+export default async function buildBeforeTests() {
+  process.env.GLOVEKEEP_WEB_BUILD = await buildDevPhone();
+}
