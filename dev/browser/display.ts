@@ -4,6 +4,7 @@ import { createObservable } from '@/src/shared/observable';
 export const wakeLocks = createObservable(0);
 
 export const display: Display = {
+  hasNativeAnimations: false,
   pinning: 'appPinning',
   keepAwake() {
     wakeLocks.set(wakeLocks.get() + 1);

@@ -25,10 +25,11 @@ function watch(context: BrowserContext, server: PhoneServer, complaints: string[
   });
 }
 
-export const test = base.extend<Fixtures, { server: PhoneServer }>({
+export const test = base.extend<Fixtures, { build: string; server: PhoneServer }>({
+  build: [process.env.GLOVEKEEP_WEB_BUILD ?? '', { scope: 'worker' }],
   server: [
-    async ({}, provide) => {
-      const server = await serveBuild(process.env.GLOVEKEEP_WEB_BUILD!);
+    async ({ build }, provide) => {
+      const server = await serveBuild(build);
       await provide(server);
       await server.close();
     },

@@ -37,6 +37,7 @@ export function createTestOutputs(storage: PhoneStorage, store: PhoneStore) {
       openDialler: async (phoneNumber) => void openedLinks.push(`tel:${phoneNumber}`),
     },
     display: {
+      hasNativeAnimations: false,
       pinning: 'appPinning',
       keepAwake() {
         const lock = Symbol();
