@@ -23,7 +23,7 @@ export function Fold({ label, open = false, children }: FoldProps) {
   }
 
   return (
-    <View>
+    <View style={styles.fold}>
       <Touchable label={label} aria-expanded={expanded} onPress={() => setExpanded(!expanded)} style={styles.toggle}>
         <AppText variant="label" color="primary" style={styles.label}>
           {label}
@@ -36,6 +36,7 @@ export function Fold({ label, open = false, children }: FoldProps) {
 }
 
 const styles = StyleSheet.create({
+  fold: { marginTop: -spacing.sm },
   toggle: { minHeight: sizes.target, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   label: { flexShrink: 1 },
   fields: { gap: spacing.md },

@@ -26,6 +26,7 @@ export function NotchedTabBar({
   const { colors } = useTheme();
   const styles = useStyles();
   const [size, setSize] = useState<{ width: number; height: number }>();
+  const narrow = !!size && size.width < NARROW_BELOW;
 
   const tabs = state.routes.map((route, index) => {
     const options = descriptors[route.key]?.options;
@@ -40,7 +41,7 @@ export function NotchedTabBar({
         label={options?.title ?? route.name}
         drawIcon={options?.tabBarIcon}
         focused={focused}
-        narrow={!!size && size.width < NARROW_BELOW}
+        narrow={narrow}
         onPress={open}
       />
     );
@@ -57,7 +58,7 @@ export function NotchedTabBar({
           <Path d={tabBarPath(size.width, size.height)} fill={colors.card} stroke={colors.border} />
         </Svg>
       )}
-      <View role="tablist" style={styles.tabs}>
+      <View role="tablist" style={[styles.tabs, !narrow && styles.roomy]}>
         <View style={styles.half}>{tabs.slice(0, half)}</View>
         <View style={styles.half}>{tabs.slice(half)}</View>
       </View>
@@ -73,8 +74,9 @@ export function NotchedTabBar({
   );
 }
 
-const useStyles = makeStyles(({ colors, shadows }) => ({
+const useStyles = makeStyles(({ colors, spacing, shadows }) => ({
   tabs: { ...column, flexDirection: 'row', gap: CENTRE_BUTTON_SIZE },
+  roomy: { gap: CENTRE_BUTTON_SIZE + spacing.md, paddingHorizontal: spacing.sm },
   half: { flex: 1, flexDirection: 'row' },
   centre: {
     position: 'absolute',

@@ -1,5 +1,5 @@
-import { useLayoutEffect } from 'react';
-import { Animated, Keyboard, Pressable, StyleSheet } from 'react-native';
+import { useState } from 'react';
+import { Animated, Pressable, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -9,7 +9,8 @@ import { spacing } from '@/src/infrastructure/theme/tokens';
 
 import { column } from './column';
 import { Coverable } from './Coverable';
-import type { OverlayEntry } from './OverlayContext';
+import type { OverlayEntry } from './overlayStore';
+import { SheetGrip } from './SheetGrip';
 import { useAndroidBack } from './useAndroidBack';
 import { useAnnouncement } from './useAnnouncement';
 import { useEasedFlag } from './useEasedFlag';
@@ -28,54 +29,58 @@ export function OverlayLayer({
 }: OverlayLayerProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const shown = useEasedFlag(open, { from: false, onOff: onGone });
+  const [arrived, setArrived] = useState(false);
+  const [pull] = useState(() => new Animated.Value(0));
+  const shown = useEasedFlag(open, { appear: true, onRest: open ? () => setArrived(true) : onGone });
   const atBottom = placement === 'bottom';
-  const translateY = shown.interpolate({ inputRange: [0, 1], outputRange: [atBottom ? 160 : 16, 0] });
+  const rise = shown.interpolate({ inputRange: [0, 1], outputRange: [atBottom ? 160 : 16, 0] });
 
-  useLayoutEffect(() => Keyboard.dismiss(), []);
   useAndroidBack(onTop, onClose);
   useAnnouncement(title);
 
   return (
-    <Coverable covered={!onTop} style={[styles.layer, !open && styles.leaving]}>
-      <Animated.View style={[styles.scrim, { opacity: shown }]}>
-        <Pressable
-          aria-hidden
-          accessible={false}
-          tabIndex={-1}
-          onPress={() => onClose()}
-          style={StyleSheet.absoluteFill}
-        />
-      </Animated.View>
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.room, atBottom && styles.roomBottom, { marginTop: insets.top + spacing.lg }]}
-      >
-        <Animated.View
-          role="dialog"
-          aria-modal
-          aria-label={title}
-          onAccessibilityEscape={onClose}
-          style={[
-            styles.panel,
-            atBottom ? [styles.sheet, { paddingBottom: insets.bottom }] : styles.dialog,
-            { opacity: shown, transform: [{ translateY }] },
-          ]}
+    <>
+      <Coverable covered={!onTop} style={styles.layer}>
+        <Animated.View style={[styles.scrim, { opacity: shown }]} />
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={[styles.room, atBottom && styles.roomBottom, { paddingTop: insets.top + spacing.lg }]}
         >
-          <FieldOrder>{content}</FieldOrder>
-        </Animated.View>
-      </KeyboardAvoidingView>
-    </Coverable>
+          <Pressable
+            aria-hidden
+            accessible={false}
+            tabIndex={-1}
+            onPress={() => onClose()}
+            style={StyleSheet.absoluteFill}
+          />
+          <Animated.View
+            role="dialog"
+            aria-modal
+            aria-label={title}
+            onAccessibilityEscape={onClose}
+            style={[
+              styles.panel,
+              atBottom ? [styles.sheet, { paddingBottom: insets.bottom }] : styles.dialog,
+              { opacity: shown, transform: [{ translateY: Animated.add(rise, pull) }] },
+            ]}
+          >
+            <FieldOrder>{content}</FieldOrder>
+            {atBottom && <SheetGrip pull={pull} onClose={onClose} />}
+          </Animated.View>
+        </KeyboardAvoidingView>
+      </Coverable>
+      {/* While it moves, this takes the second half of a double tap. */}
+      {!(open && arrived) && <View collapsable={false} style={styles.layer} />}
+    </>
   );
 }
 
 const useStyles = makeStyles(({ colors, radii }) => ({
   layer: { position: 'absolute', inset: 0, overflow: 'hidden' },
-  leaving: { pointerEvents: 'none' },
   scrim: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
-  room: { flex: 1, justifyContent: 'center', pointerEvents: 'box-none' },
+  room: { flex: 1, justifyContent: 'center' },
   roomBottom: { justifyContent: 'flex-end' },
   panel: { flexShrink: 1, backgroundColor: colors.card },
-  sheet: { ...column, borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet },
+  sheet: { ...column, paddingTop: spacing.md, borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet },
   dialog: { width: '90%', maxWidth: 400, alignSelf: 'center', marginBottom: spacing.xl, borderRadius: radii.sheet },
 }));

@@ -8,14 +8,15 @@ import { Spinner } from './Spinner';
 import { useAnnouncement } from './useAnnouncement';
 
 interface QueryViewProps<Data> {
-  query: { data?: Data; error?: unknown; refetch(): unknown };
+  query: { data?: Data; currentData?: Data; error?: unknown; refetch(): unknown };
   children(data: Data): ReactNode;
 }
 
 /** Data that is already shown stays when a later read fails, so that a form on top of it keeps what was typed. */
 export function QueryView<Data>({ query, children }: QueryViewProps<Data>) {
-  if (query.data !== undefined) return children(query.data);
-  return query.error ? <LoadFailure error={query.error} onRetry={query.refetch} /> : <Spinner />;
+  if (query.error && query.currentData === undefined)
+    return <LoadFailure error={query.error} onRetry={query.refetch} />;
+  return query.data === undefined ? <Spinner /> : children(query.data);
 }
 
 function LoadFailure({ error, onRetry }: { error: unknown; onRetry(): unknown }) {

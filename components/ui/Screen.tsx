@@ -13,6 +13,7 @@ import { makeStyles } from '@/src/infrastructure/theme/makeStyles';
 import { spacing } from '@/src/infrastructure/theme/tokens';
 
 import { column } from './column';
+import { ScreenSurface } from './ScreenSurface';
 import { useBottomInset, useContentStyle } from './useContentStyle';
 
 /** Beneath the caret: the rest of its field, and an error. */
@@ -38,12 +39,13 @@ export function Screen({ header, scroll = true, scrollRef, footer, fab, children
   const aboveKeyboard = footer ? footerHeight : 0;
 
   return (
-    <View style={[styles.screen, { paddingLeft: insets.left, paddingRight: insets.right }]}>
+    <ScreenSurface style={[styles.screen, { paddingLeft: insets.left, paddingRight: insets.right }]}>
       <View style={[!!header && styles.header, { paddingTop: insets.top }]}>{header}</View>
       <FieldOrder>
         {scroll ? (
           <KeyboardAwareScrollView
             ref={scrollRef}
+            tabIndex={0}
             bottomOffset={aboveKeyboard + CARET_CLEARANCE}
             keyboardShouldPersistTaps="handled"
             style={styles.fill}
@@ -65,7 +67,7 @@ export function Screen({ header, scroll = true, scrollRef, footer, fab, children
           </View>
         </KeyboardStickyView>
       )}
-    </View>
+    </ScreenSurface>
   );
 }
 

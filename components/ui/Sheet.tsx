@@ -23,7 +23,6 @@ export function Sheet({ visible, title, onClose, footer, children }: SheetProps)
   if (!visible) return null;
   return (
     <Overlay placement="bottom" title={title} onClose={onClose}>
-      <View style={styles.handle} />
       <View style={styles.header}>
         <AppText role="heading" variant="heading" style={styles.title}>
           {title}
@@ -42,8 +41,7 @@ export function Sheet({ visible, title, onClose, footer, children }: SheetProps)
   );
 }
 
-const useStyles = makeStyles(({ colors, spacing }) => ({
-  handle: { width: 40, height: 4, borderRadius: 2, alignSelf: 'center', marginTop: 10, backgroundColor: colors.border },
+const useStyles = makeStyles(({ spacing }) => ({
   header: { flexDirection: 'row', alignItems: 'center', paddingLeft: spacing.gutter, paddingRight: spacing.xs },
   title: { flex: 1, paddingVertical: spacing.sm },
   content: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingBottom: spacing.lg },

@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { Animated, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { makeStyles } from '@/src/infrastructure/theme/makeStyles';
@@ -20,8 +21,9 @@ const TIME_TO_ACT_MS = 5000;
 export function Toast({ message, action, onGone }: { message: string; action?: ButtonAction; onGone(): void }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState(({ height }) => height);
   const [open, setOpen] = useState(true);
-  const shown = useEasedFlag(open, { from: false, onOff: onGone });
+  const shown = useEasedFlag(open, { appear: true, onRest: open ? undefined : onGone });
   const { press } = usePress(() => {
     setOpen(false);
     return action?.onPress();
@@ -35,7 +37,7 @@ export function Toast({ message, action, onGone }: { message: string; action?: B
   }, [duration]);
 
   return (
-    <View style={[styles.place, { bottom: insets.bottom + LIFT }]}>
+    <View style={[styles.place, { bottom: Math.max(insets.bottom, keyboardHeight) + LIFT }]}>
       <Animated.View role="status" style={[styles.toast, { opacity: shown }]}>
         <View style={styles.message}>
           <AppText variant="note" color="onToast">

@@ -1,21 +1,24 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { AccessibilityInfo, Animated, Easing } from 'react-native';
 
+import { useDevice } from '@/src/infrastructure/device/DeviceContext';
+
 const DURATION_MS = 180;
 
 interface EasedFlagOptions {
-  /** Where it stands on mounting, if it should move at once. */
-  from?: boolean;
-  onOff?(): void;
+  /** Starts from 0 on mounting. */
+  appear?: boolean;
+  onRest?(): void;
 }
 
 /** Follows a flag between 0 and 1. With reduced motion it jumps. */
-export function useEasedFlag(on: boolean, { from = on, onOff }: EasedFlagOptions = {}): Animated.Value {
-  const [value] = useState(() => new Animated.Value(Number(from)));
-  const restingAt = useRef<boolean | null>(from);
-  const arrive = useEffectEvent(() => {
+export function useEasedFlag(on: boolean, { appear, onRest }: EasedFlagOptions = {}): Animated.Value {
+  const { hasNativeAnimations } = useDevice().display;
+  const [value] = useState(() => new Animated.Value(appear ? 0 : Number(on)));
+  const restingAt = useRef(appear ? null : on);
+  const rest = useEffectEvent(() => {
     restingAt.current = on;
-    if (!on) onOff?.();
+    onRest?.();
   });
 
   useEffect(() => {
@@ -28,13 +31,13 @@ export function useEasedFlag(on: boolean, { from = on, onOff }: EasedFlagOptions
         toValue: Number(on),
         duration: reduced ? 0 : DURATION_MS,
         easing: Easing.out(Easing.cubic),
-        useNativeDriver: false,
-      }).start(() => current && arrive());
+        useNativeDriver: hasNativeAnimations,
+      }).start(() => current && rest());
     });
     return () => {
       current = false;
     };
-  }, [on, value]);
+  }, [on, value, hasNativeAnimations]);
 
   return value;
 }

@@ -15,7 +15,7 @@ const fixedColors = {
   /** Behind a full-screen photo or the camera. */
   viewer: '#000000',
   onViewer: brand.white,
-  scrim: '#0000008C',
+  scrim: '#00000080',
 };
 
 const lightColors = {
