@@ -1,7 +1,10 @@
-import { readings, schedules, services } from '@/src/features/maintenance/data/tables';
+import { addReadings } from '@/src/features/maintenance/data/readingRepository';
+import { addServices } from '@/src/features/maintenance/data/serviceRepository';
+import { schedules } from '@/src/features/maintenance/data/tables';
+import { NO_FUEL } from '@/src/features/maintenance/domain/LogEntry';
 import type { Sql } from '@/src/infrastructure/database/Database';
 import type { Device } from '@/src/infrastructure/device/Device';
-import { dayOf, instantOn, plusDays } from '@/src/shared/day';
+import { dayOf, plusDays } from '@/src/shared/day';
 
 import type { SampleVehicle } from './garage';
 
@@ -28,10 +31,8 @@ function fillUpOn(daysAgo: number, vehicle: SampleVehicle) {
 }
 
 export async function insertHistory(sql: Sql, device: Device, vehicleId: string, vehicle: SampleVehicle) {
-  function entry(daysAgo: number) {
-    const date = plusDays(dayOf(device.clock.now()), -daysAgo);
-    return { id: device.cipher.randomId(), vehicleId, date, createdAt: instantOn(date).toISOString() };
-  }
+  const newRow = () => ({ id: device.cipher.randomId(), vehicleId });
+  const dayBefore = (daysAgo: number) => plusDays(dayOf(device.clock.now()), -daysAgo);
 
   const daysCovered = Math.max(...vehicle.services.map(([daysAgo]) => daysAgo));
   const readingDays = Array.from(
@@ -39,16 +40,22 @@ export async function insertHistory(sql: Sql, device: Device, vehicleId: string,
     (_, index) => LAST_READING_DAYS_AGO + index * vehicle.daysBetweenReadings,
   );
 
-  await sql.insert(readings).values(
+  await addReadings(
+    sql,
     readingDays.map((daysAgo) => ({
-      ...entry(daysAgo),
+      ...newRow(),
+      date: dayBefore(daysAgo),
+      ...NO_FUEL,
       ...fillUpOn(daysAgo, vehicle),
+      note: '',
       odometer: odometerOn(daysAgo, vehicle),
     })),
   );
-  await sql.insert(services).values(
-    vehicle.services.map(([daysAgo, odometer, serviceType, dollars, shop, notes]) => ({
-      ...entry(daysAgo),
+  await addServices(
+    sql,
+    vehicle.services.map(([daysAgo, odometer, serviceType, dollars, shop, notes = '']) => ({
+      ...newRow(),
+      date: dayBefore(daysAgo),
       odometer,
       serviceType,
       shop,
@@ -57,5 +64,6 @@ export async function insertHistory(sql: Sql, device: Device, vehicleId: string,
       currency: 'USD',
     })),
   );
-  for (const item of vehicle.schedule) await sql.insert(schedules).values({ ...entry(daysCovered), ...item });
+  const start = { startedOn: dayBefore(daysCovered), startOdometer: odometerOn(daysCovered, vehicle) };
+  for (const item of vehicle.schedule) await sql.insert(schedules).values({ ...newRow(), ...start, ...item });
 }

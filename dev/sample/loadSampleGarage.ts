@@ -32,7 +32,7 @@ async function fillVault(context: VaultContext) {
       const createdAt = instantOn(plusDays(dayOf(device.clock.now()), index - DAYS_IN_USE)).toISOString();
       await sql
         .insert(vehicles)
-        .values({ ...vehicle.details, id: vehicle.id, unit: 'mi', createdAt, updatedAt: createdAt });
+        .values({ ...vehicle.details, id: vehicle.id, unit: 'mi', tint: index, createdAt, updatedAt: createdAt });
       await insertHistory(sql, device, vehicle.id, vehicle);
     }
     for (const { row, images } of papers) {

@@ -10,9 +10,10 @@ import { filesUnder } from './filesUnder';
 import { phoneLevers } from './phoneLevers';
 import { type ChosenFile, makePhoto, type PhotoOptions } from './photos';
 import { readPdf } from './readPdf';
+import { sampleSnapshot } from './sampleSnapshot';
 import type { PhoneServer } from './webServer';
 
-interface OpenOptions extends Partial<Omit<PhoneState, 'permissions'>> {
+interface OpenOptions extends Partial<Pick<PhoneState, 'hasScreenLock' | 'gps'>> {
   sample?: boolean;
   /** Where the clock starts. Text is read in the phone's time zone. */
   now?: Date | string;
@@ -66,7 +67,13 @@ export function createBrowserPhone(page: Page, server: PhoneServer) {
         },
         [PROFILE_KEY, { ...state, id, permissions }, now] as const,
       );
-      await launch(page.goto(`${server.url}/${sample ? '?sample' : ''}`));
+      if (!sample) return launch(page.goto(server.url));
+
+      const today = await page.evaluate((start) => new Date(start ?? Date.now()).toDateString(), now);
+      const snapshot = sampleSnapshot(server.build, today);
+      if (snapshot.restoreTo(folder)) return launch(page.goto(server.url));
+      await launch(page.goto(`${server.url}/?sample`));
+      snapshot.takeFrom(folder);
     },
 
     async unlock() {

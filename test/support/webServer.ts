@@ -24,6 +24,7 @@ export async function serveBuild(build: string) {
 
   return {
     url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
+    build,
     phonesFolder,
     lastPrint: host.lastPrint,
     async close() {
