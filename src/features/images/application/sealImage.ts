@@ -14,6 +14,7 @@ import {
   PRINT_COPY_STEPS,
   shrinkToFit,
   THUMBNAIL,
+  UNSHRUNK_QUALITY,
   type Encoding,
   type Size,
 } from '../domain/sizing';
@@ -24,6 +25,8 @@ export interface SealOptions {
   printCopy?: boolean;
   /** Rotation and cropping for the decoded size, applied before shrinking. */
   edits?: (decoded: Size) => BitmapEdit[];
+  /** If the picture is shrunk, gets it at its decoded size too, without metadata. A failure here loses only that. */
+  keepUnshrunk?: (bytes: Uint8Array, size: Size) => Promise<void>;
 }
 
 type Format = 'jpeg' | 'png';
@@ -33,7 +36,7 @@ const formatFor = (uri: string): Format => (/\.(png|gif|webp)$/i.test(uri) ? 'pn
 
 const LAST_BYTES: Record<Format, number[]> = { jpeg: [0xff, 0xd9], png: [0x60, 0x82] };
 
-export async function decodeWithinLimits({ files, imageEditor }: Device, picked: PickedImage): Promise<Bitmap> {
+async function decodeWithinLimits({ files, imageEditor }: Device, picked: PickedImage): Promise<Bitmap> {
   const megabytes = ((await files.info(picked.uri))?.size ?? 0) / 1e6;
   if (megabytes > MAX_IMAGE_MEGABYTES || megapixels(picked) > MAX_IMAGE_MEGAPIXELS) {
     throw new ProblemError('problems.imageTooLarge', {
@@ -64,7 +67,7 @@ async function encode({ files }: Device, bitmap: Bitmap, format: Format, quality
 export async function sealImage(
   { device, vault }: VaultContext,
   picked: PickedImage,
-  { printCopy = false, edits }: SealOptions = {},
+  { printCopy = false, edits, keepUnshrunk }: SealOptions = {},
 ): Promise<StoredImage> {
   const id = device.cipher.randomId();
   const format = formatFor(picked.uri);
@@ -96,6 +99,13 @@ export async function sealImage(
       await vault.files.write(id, 'print', smallest.bytes);
     }
     await vault.files.write(id, 'thumb', (await render(smallest.bitmap, THUMBNAIL)).bytes);
+
+    if (keepUnshrunk && full.bitmap !== source) {
+      const size = { width: source.width, height: source.height };
+      await encode(device, source, format, UNSHRUNK_QUALITY)
+        .then((bytes) => keepUnshrunk(bytes, size))
+        .catch(ignore);
+    }
 
     return {
       id,
