@@ -13,6 +13,7 @@ export interface Lock {
   state: Observable<LockState>;
   /** Shows the phone's prompt, or joins the one that is up. Approval also unlocks. */
   authenticate(prompt: Prompt): Promise<boolean>;
+  lockNow(): void;
   /** Locks on returning from a long absence, or to a phone whose screen lock is gone. */
   watch(): Unsubscribe;
 }
@@ -38,6 +39,10 @@ export function createLock(device: Device): Lock {
     return result === 'approved';
   }
 
+  function lockNow() {
+    if (state.get() === 'unlocked') state.set('locked');
+  }
+
   async function recheckScreenLock() {
     if (!(await device.authenticator.hasScreenLock())) state.set('noScreenLock');
     else if (state.get() === 'noScreenLock') state.set('locked');
@@ -46,13 +51,14 @@ export function createLock(device: Device): Lock {
   return {
     state,
     authenticate: (prompt) => (asking ??= ask(prompt).then(apply, () => apply('refused'))),
+    lockNow,
     watch: () =>
       device.lifecycle.onChange((presence) => {
         if (presence === 'background') {
           leftAt ??= device.clock.now();
           return;
         }
-        if (leftAt && state.get() === 'unlocked' && awayTooLong(leftAt, device.clock.now())) state.set('locked');
+        if (leftAt && awayTooLong(leftAt, device.clock.now())) lockNow();
         leftAt = undefined;
         if (presence === 'active') recheckScreenLock().catch(ignore);
       }),

@@ -7,7 +7,7 @@ import type { Lock, LockState } from '../../application/Lock';
 
 export const LockContext = createContext<Lock | null>(null);
 
-function useLock(): Lock {
+export function useLock(): Lock {
   const lock = use(LockContext);
   if (!lock) throw new Error('The lock is not set up');
   return lock;
