@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+
+import { BarHeader } from '@/components/ui/BarHeader';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Screen } from '@/components/ui/Screen';
+import { Spinner } from '@/components/ui/Spinner';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
+import { useLocalizer } from '@/src/infrastructure/localization/useLocalizer';
+
+import type { Pdf } from '../hooks/usePdf';
+import { PdfPages } from './PdfPages';
+import { ShareBar } from './ShareBar';
+
+interface PdfPreviewProps {
+  pdf: Pdf;
+  /** Called when the share sheet returns, which it does on cancel too. A rejection is shown. */
+  onShared?(): unknown;
+  /** Banners, drawn above the file's name once it is ready. */
+  children?: ReactNode;
+}
+
+/** A whole screen for the result of `usePdf`. */
+export function PdfPreview({ pdf, onShared, children }: PdfPreviewProps) {
+  const { t } = useLocalizer();
+  const header = <BarHeader title={t('pdf.title')} />;
+  useAnnouncement(t(`pdf.status.${pdf.status}`));
+
+  if (pdf.status === 'ready') {
+    const { file, about } = pdf;
+    const footer = (
+      <>
+        {children}
+        <ShareBar file={file} title={about.title} onShared={onShared} />
+      </>
+    );
+    return (
+      <Screen header={header} footer={footer} scroll={false}>
+        <PdfPages uri={file.uri} label={`${about.title} · ${about.subtitle}`} />
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen header={header}>
+      {pdf.status === 'printing' ? (
+        <Spinner label={t('pdf.status.printing')} />
+      ) : (
+        <EmptyState
+          icon="file-alert"
+          tone="red"
+          title={t('pdf.status.failed')}
+          message={t(pdf.problem.key, pdf.problem.values)}
+          action={{ label: t('common.retry'), onPress: pdf.retry }}
+        />
+      )}
+    </Screen>
+  );
+}
