@@ -1,3 +1,45 @@
 import type { Strings } from '../../keys';
 
-export const diagrams: Strings['diagrams'] = {};
+export const diagrams: Strings['diagrams'] = {
+  impactHint: 'Tippe an, wo das Auto getroffen wurde.',
+  points: {
+    frontLeft: 'Vorn links',
+    front: 'Vorn',
+    frontRight: 'Vorn rechts',
+    left: 'Linke Seite',
+    roof: 'Dach',
+    right: 'Rechte Seite',
+    rearLeft: 'Hinten links',
+    rear: 'Hinten',
+    rearRight: 'Hinten rechts',
+  },
+  roads: {
+    straight: 'Gerade',
+    junction: 'Kreuzung',
+    roundabout: 'Kreisverkehr',
+  },
+  sketch: {
+    title: 'Skizze',
+    draw: 'Skizze zeichnen',
+    edit: 'Skizze bearbeiten',
+    invitation: 'Zeige, wo die Autos waren.',
+    canvas: 'Zeichenfläche',
+    hint: 'Füge Autos hinzu und ziehe sie. Daneben kannst du zeichnen.',
+    road: 'Straßenverlauf',
+    cars: 'Autos',
+    clear: 'Skizze leeren',
+    full: 'Eine Skizze fasst bis zu %{limit} Linien. Nimm eine zurück, um weiterzuzeichnen.',
+  },
+  car: {
+    mine: 'Mein Auto (%{letter})',
+    other: 'Auto %{letter}',
+    moveLeft: 'Nach links schieben',
+    moveUp: 'Nach oben schieben',
+    moveDown: 'Nach unten schieben',
+    moveRight: 'Nach rechts schieben',
+    turnLeft: 'Nach links drehen',
+    turnRight: 'Nach rechts drehen',
+    addArrow: 'Fahrtrichtung einzeichnen',
+    remove: 'Auto aus der Skizze nehmen',
+  },
+};

@@ -1,3 +1,45 @@
 import type { Strings } from '../../keys';
 
-export const diagrams: Strings['diagrams'] = {};
+export const diagrams: Strings['diagrams'] = {
+  impactHint: 'Toca donde el auto recibió el golpe.',
+  points: {
+    frontLeft: 'Delantera izquierda',
+    front: 'Parte delantera',
+    frontRight: 'Delantera derecha',
+    left: 'Lado izquierdo',
+    roof: 'Techo',
+    right: 'Lado derecho',
+    rearLeft: 'Trasera izquierda',
+    rear: 'Parte trasera',
+    rearRight: 'Trasera derecha',
+  },
+  roads: {
+    straight: 'Recta',
+    junction: 'Cruce',
+    roundabout: 'Rotonda',
+  },
+  sketch: {
+    title: 'Croquis',
+    draw: 'Dibujar un croquis',
+    edit: 'Editar el croquis',
+    invitation: 'Muestra dónde estaban los autos.',
+    canvas: 'Área de dibujo',
+    hint: 'Agrega autos y arrástralos. Dibuja en el resto.',
+    road: 'Tipo de vía',
+    cars: 'Autos',
+    clear: 'Borrar el croquis',
+    full: 'Un croquis admite hasta %{limit} líneas. Deshaz una para seguir dibujando.',
+  },
+  car: {
+    mine: 'Mi auto (%{letter})',
+    other: 'Auto %{letter}',
+    moveLeft: 'Mover a la izquierda',
+    moveUp: 'Mover hacia arriba',
+    moveDown: 'Mover hacia abajo',
+    moveRight: 'Mover a la derecha',
+    turnLeft: 'Girar a la izquierda',
+    turnRight: 'Girar a la derecha',
+    addArrow: 'Dibujar su sentido de marcha',
+    remove: 'Quitar el auto del croquis',
+  },
+};

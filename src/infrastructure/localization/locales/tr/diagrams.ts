@@ -1,3 +1,45 @@
 import type { Strings } from '../../keys';
 
-export const diagrams: Strings['diagrams'] = {};
+export const diagrams: Strings['diagrams'] = {
+  impactHint: 'Aracın darbe aldığı yere dokunun.',
+  points: {
+    frontLeft: 'Sol ön',
+    front: 'Ön',
+    frontRight: 'Sağ ön',
+    left: 'Sol yan',
+    roof: 'Tavan',
+    right: 'Sağ yan',
+    rearLeft: 'Sol arka',
+    rear: 'Arka',
+    rearRight: 'Sağ arka',
+  },
+  roads: {
+    straight: 'Düz yol',
+    junction: 'Kavşak',
+    roundabout: 'Dönel kavşak',
+  },
+  sketch: {
+    title: 'Kroki',
+    draw: 'Kroki çiz',
+    edit: 'Krokiyi düzenle',
+    invitation: 'Araçların nerede olduğunu gösterin.',
+    canvas: 'Çizim alanı',
+    hint: 'Araç ekleyip sürükleyin. Boş yerlere çizin.',
+    road: 'Yol tipi',
+    cars: 'Araçlar',
+    clear: 'Krokiyi temizle',
+    full: 'Bir kroki en fazla %{limit} çizgi alır. Devam etmek için birini geri alın.',
+  },
+  car: {
+    mine: 'Aracım (%{letter})',
+    other: 'Araç %{letter}',
+    moveLeft: 'Sola taşı',
+    moveUp: 'Yukarı taşı',
+    moveDown: 'Aşağı taşı',
+    moveRight: 'Sağa taşı',
+    turnLeft: 'Sola döndür',
+    turnRight: 'Sağa döndür',
+    addArrow: 'Gidiş yönünü çiz',
+    remove: 'Aracı krokiden çıkar',
+  },
+};
