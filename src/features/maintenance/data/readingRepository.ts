@@ -1,10 +1,10 @@
-import { eq } from 'drizzle-orm/sql/expressions';
+import { and, between, eq, isNotNull } from 'drizzle-orm/sql/expressions';
 
 import type { Sql } from '@/src/infrastructure/database/Database';
 import { found } from '@/src/shared/problem';
 
 import type { Reading } from '../domain/LogEntry';
-import { EVERY_ROW, inBatches, newestFirst } from './logQueries';
+import { EVERY_ROW, inBatches, newestFirst, type Period } from './logQueries';
 import { readings } from './tables';
 
 export function listReadings(sql: Sql, vehicleId: string, page = EVERY_ROW): Promise<Reading[]> {
@@ -15,6 +15,20 @@ export function listReadings(sql: Sql, vehicleId: string, page = EVERY_ROW): Pro
     .orderBy(...newestFirst(readings))
     .limit(page.limit)
     .offset(page.offset);
+}
+
+export function listFillUps(
+  sql: Sql,
+  vehicleId: string,
+  { from, to }: Period,
+  limit = EVERY_ROW.limit,
+): Promise<Reading[]> {
+  return sql
+    .select()
+    .from(readings)
+    .where(and(eq(readings.vehicleId, vehicleId), between(readings.date, from, to), isNotNull(readings.fuelUnit)))
+    .orderBy(...newestFirst(readings))
+    .limit(limit);
 }
 
 export async function findReading(sql: Sql, id: string): Promise<Reading> {

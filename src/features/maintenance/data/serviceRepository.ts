@@ -3,18 +3,13 @@ import { sql as raw } from 'drizzle-orm/sql/sql';
 
 import { listImages, setImages } from '@/src/features/images/data/imageRepository';
 import { images } from '@/src/features/images/data/tables';
-import type { StoredImage } from '@/src/features/images/domain/StoredImage';
 import type { Sql } from '@/src/infrastructure/database/Database';
 import { found } from '@/src/shared/problem';
 
-import type { Service } from '../domain/LogEntry';
+import type { ListedService, Service, ServiceWithReceipts } from '../domain/LogEntry';
 import { jobsOf } from '../domain/serviceKinds';
 import { EVERY_ROW, inBatches, newestFirst } from './logQueries';
 import { services } from './tables';
-
-export type ListedService = Service & { hasReceipt: boolean };
-
-export type ServiceWithReceipts = Service & { receipts: StoredImage[] };
 
 const { id, vehicleId, date, odometer, costMinor, currency, serviceType, shop, notes } = services;
 const SERVICE = { id, vehicleId, date, odometer, costMinor, currency, serviceType, shop, notes };

@@ -60,7 +60,6 @@ export const schedules = sqliteTable(
     everyDistance: integer(),
     everyMonths: integer(),
     remindEnabled: flag(true),
-    /** Counted from here until such a service is logged. */
     startedOn: text().notNull(),
     startOdometer: integer(),
   },

@@ -1,3 +1,4 @@
+import type { StoredImage } from '@/src/features/images/domain/StoredImage';
 import type { Day } from '@/src/shared/day';
 import type { Money } from '@/src/shared/money';
 
@@ -33,6 +34,10 @@ export interface Service extends LogEntry {
   shop: string;
   notes: string;
 }
+
+export type ListedService = Service & { hasReceipt: boolean };
+
+export type ServiceWithReceipts = Service & { receipts: StoredImage[] };
 
 export interface OdometerPoint {
   date: Day;

@@ -1,3 +1,5 @@
+import type { Day } from '@/src/shared/day';
+
 /** "Every 5,000 mi or 6 months, whichever comes first." At least one of the two is set. */
 export interface Schedule {
   id: string;
@@ -7,4 +9,7 @@ export interface Schedule {
   everyDistance: number | null;
   everyMonths: number | null;
   remindEnabled: boolean;
+  /** Counted from here until such a service is logged. */
+  startedOn: Day;
+  startOdometer: number | null;
 }

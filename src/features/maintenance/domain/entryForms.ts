@@ -1,0 +1,107 @@
+import * as z from 'zod/mini';
+
+import type { StoredImage } from '@/src/features/images/domain/StoredImage';
+import type { Day } from '@/src/shared/day';
+import { type DistanceUnit, MAX_ODOMETER } from '@/src/shared/distance';
+import { message, optionalText, requiredDay, requiredText } from '@/src/shared/fieldRules';
+import { currencyDigits } from '@/src/shared/money';
+import { type DecimalSign, fromScaled } from '@/src/shared/typedNumbers';
+
+import { FUEL_UNITS, type FuelUnit, type LogEntry, NO_FUEL, type Reading, type ServiceWithReceipts } from './LogEntry';
+import { PRICE_TEXTS, readPrice, readQuantity, readWith, wholeNumber } from './numberFields';
+
+/** What a form needs to know of the vehicle and of the phone. */
+export interface FormSetting {
+  today: Day;
+  unit: DistanceUnit;
+  currency: string;
+  decimalSign: DecimalSign;
+}
+
+export const MAX_RECEIPTS = 4;
+
+/** The saved day stays allowed: after a flight to the west it can be tomorrow. */
+export const pastDay = (today: Day, saved?: Day) =>
+  requiredDay().check(z.refine((day) => day <= today || day === saved, message('maintenance.errors.futureDay')));
+
+export const serviceTypeText = () => requiredText('line', 'maintenance.errors.serviceType');
+
+/** An imported entry without an odometer can be edited without making one up. */
+export const needsOdometer = (saved: LogEntry | null) => saved?.odometer !== null;
+
+const entryFields = ({ today, unit }: FormSetting, saved: LogEntry | null) => ({
+  date: pastDay(today, saved?.date),
+  odometer: wholeNumber({
+    min: 0,
+    max: MAX_ODOMETER,
+    unit,
+    whenEmpty: needsOdometer(saved) ? 'maintenance.errors.odometer' : undefined,
+  }),
+});
+
+const entryTexts = ({ today }: FormSetting, saved: LogEntry | null) => ({
+  date: saved?.date ?? today,
+  odometer: String(saved?.odometer ?? ''),
+});
+
+function priceTexts(setting: FormSetting, saved: LogEntry | null) {
+  const currency = saved?.currency || setting.currency;
+  const minor = saved?.costMinor ?? null;
+  return { amount: minor === null ? '' : fromScaled(minor, currencyDigits(currency), setting.decimalSign), currency };
+}
+
+export const serviceSchema = (setting: FormSetting, saved: LogEntry | null) =>
+  z.object({
+    ...entryFields(setting, saved),
+    serviceType: serviceTypeText(),
+    price: readWith(z.object(PRICE_TEXTS), (texts, refuse) => readPrice(texts, setting.decimalSign, refuse)),
+    shop: optionalText(),
+    notes: optionalText('notes'),
+    receipts: z.array(z.custom<StoredImage>()),
+  });
+
+export const serviceTexts = (setting: FormSetting, saved: ServiceWithReceipts | null, serviceType = '') => ({
+  ...entryTexts(setting, saved),
+  serviceType: saved?.serviceType ?? serviceType,
+  price: priceTexts(setting, saved),
+  shop: saved?.shop ?? '',
+  notes: saved?.notes ?? '',
+  receipts: saved?.receipts ?? [],
+});
+
+const FUEL_TEXTS = z.object({
+  ...PRICE_TEXTS,
+  filledUp: z.boolean(),
+  quantity: z.string(),
+  fuelUnit: z.enum(FUEL_UNITS),
+  fullTank: z.boolean(),
+  missedFillUp: z.boolean(),
+});
+
+export const readingSchema = (setting: FormSetting, saved: LogEntry | null) =>
+  z.object({
+    ...entryFields(setting, saved),
+    fuel: readWith(FUEL_TEXTS, ({ filledUp, quantity, amount, currency, ...tank }, refuse) => {
+      if (!filledUp) return NO_FUEL;
+      const fuelQuantity = readQuantity(quantity, refuse);
+      return { ...tank, fuelQuantity, ...readPrice({ amount, currency }, setting.decimalSign, refuse) };
+    }),
+    note: optionalText('notes'),
+  });
+
+export const readingTexts = (
+  setting: FormSetting,
+  saved: Reading | null,
+  fresh: { fuelUnit: FuelUnit; filledUp: boolean },
+) => ({
+  ...entryTexts(setting, saved),
+  fuel: {
+    ...priceTexts(setting, saved),
+    filledUp: saved ? saved.fuelUnit !== null : fresh.filledUp,
+    quantity: String(saved?.fuelQuantity ?? '').replace('.', setting.decimalSign),
+    fuelUnit: saved?.fuelUnit ?? fresh.fuelUnit,
+    fullTank: saved?.fuelUnit ? saved.fullTank : true,
+    missedFillUp: saved?.missedFillUp ?? false,
+  },
+  note: saved?.note ?? '',
+});

@@ -1,0 +1,95 @@
+import * as z from 'zod/mini';
+
+import type { StringKey } from '@/src/infrastructure/localization/keys';
+import { message } from '@/src/shared/fieldRules';
+import { currencyDigits } from '@/src/shared/money';
+import { type DecimalSign, readDecimal, readFractional, readThousands, toScaled } from '@/src/shared/typedNumbers';
+
+import type { LogEntry } from './LogEntry';
+
+/** Puts an error on the field being read, or on a named part of it. */
+export type Refuse = (key: StringKey, part?: string) => never;
+
+/** A field, or a group of fields, whose text becomes a value. */
+export const readWith = <Input, Value>(
+  texts: z.ZodMiniType<Input, Input>,
+  read: (input: Input, refuse: Refuse) => Value,
+) =>
+  z.pipe(
+    texts,
+    z.transform((input: Input, { issues }) =>
+      read(input, (key, part) => {
+        issues.push({ code: 'custom', input, message: message(key), path: part ? [part] : [] });
+        return z.NEVER;
+      }),
+    ),
+  );
+
+interface WholeNumberRule {
+  min: number;
+  max: number;
+  /** May follow the digits. */
+  unit?: string;
+  /** Without it, the field may stay empty. */
+  whenEmpty?: StringKey;
+}
+
+export const wholeNumber = ({ min, max, unit = '', whenEmpty }: WholeNumberRule) =>
+  readWith(z.string(), (text, refuse) => {
+    const number = readThousands(text);
+    if (number === 'empty') return whenEmpty ? refuse(whenEmpty) : null;
+    if (typeof number === 'string' || number.negative) return refuse('maintenance.errors.wholeNumber');
+    const mark = number.mark.toLowerCase().replace(/^miles?$/, 'mi');
+    if (mark && mark !== unit) return refuse('maintenance.errors.digitsOnly');
+    // "52000.4" is an odometer with its tenths. "52,00" may have lost a zero.
+    const hasTenths = number.whole.length > 3 && number.fraction.length === 1;
+    if (number.fraction && !hasTenths) return refuse('maintenance.errors.unclearWholeNumber');
+    const value = Number(number.whole);
+    if (value < min) return refuse('maintenance.errors.aboveZero');
+    return value > max ? refuse('maintenance.errors.tooLarge') : value;
+  });
+
+const CURRENCY_BY_SIGN = new Map(
+  Object.entries({ '€': 'EUR', '£': 'GBP', '₺': 'TRY', TL: 'TRY', '₹': 'INR', US$: 'USD' }),
+);
+
+/** A code or an unmistakable sign. A "$" is the chosen currency, unless that has a sign of its own. */
+function currencyNamed(text: string, chosen = 'USD'): string | undefined {
+  const name = text.trim().toUpperCase();
+  if (name === '$') return [...CURRENCY_BY_SIGN.values()].includes(chosen) ? 'USD' : chosen;
+  return /^[A-Z]{3}$/.test(name) ? name : CURRENCY_BY_SIGN.get(name);
+}
+
+/** Ten digits hold a new engine in any currency, and their sums stay exact. */
+const MAX_AMOUNT_DIGITS = 10;
+
+export const PRICE_TEXTS = { amount: z.string(), currency: z.string() };
+
+/** A currency typed with the amount, as in "89,90 €", wins over the currency field. */
+export function readPrice(
+  texts: { amount: string; currency: string },
+  localSign: DecimalSign,
+  refuse: Refuse,
+): Pick<LogEntry, 'costMinor' | 'currency'> {
+  const chosen = currencyNamed(texts.currency);
+  const amount = readDecimal(texts.amount, localSign);
+  if (amount === 'empty') return { costMinor: null, currency: chosen ?? '' };
+  if (typeof amount === 'string' || amount.negative) return refuse('maintenance.errors.amount', 'amount');
+  const currency = currencyNamed(amount.mark, chosen) ?? chosen;
+  if (!currency) return refuse('maintenance.errors.currency', 'currency');
+  const digits = currencyDigits(currency);
+  if (amount.fraction.length > digits && amount.fraction !== '00')
+    return refuse('maintenance.errors.unclearAmount', 'amount');
+  if (amount.whole.length > MAX_AMOUNT_DIGITS) return refuse('maintenance.errors.tooLarge', 'amount');
+  return { costMinor: toScaled(amount, digits), currency };
+}
+
+const MAX_QUANTITY = 2_000;
+
+/** To the thousandth, as pumps show it. */
+export function readQuantity(text: string, refuse: Refuse): number {
+  const number = readFractional(text);
+  const quantity = typeof number === 'string' ? 0 : toScaled(number, 3) / 1000;
+  if (quantity <= 0) return refuse('maintenance.errors.quantity', 'quantity');
+  return quantity > MAX_QUANTITY ? refuse('maintenance.errors.tooLarge', 'quantity') : quantity;
+}
