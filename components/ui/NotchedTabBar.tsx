@@ -12,7 +12,7 @@ import { IconButton } from './IconButton';
 import { TabBarItem } from './TabBarItem';
 import { CENTRE_BUTTON_SIZE, tabBarPath } from './tabBarShape';
 
-const NARROW_BELOW = 360;
+const NARROW_BELOW = 375;
 
 /** Reads each tab's `title` and `tabBarIcon` options. */
 export function NotchedTabBar({

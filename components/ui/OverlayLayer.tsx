@@ -15,13 +15,15 @@ import { useAndroidBack } from './useAndroidBack';
 import { useAnnouncement } from './useAnnouncement';
 import { useEasedFlag } from './useEasedFlag';
 
+const RISE = { bottom: 160, centre: 16, full: 0 };
+
 interface OverlayLayerProps {
   entry: OverlayEntry;
   onTop: boolean;
   onGone(): void;
 }
 
-/** A scrim with one sheet's or dialog's panel on it. */
+/** A scrim with one panel on it: a sheet, a dialog or a full-screen viewer. */
 export function OverlayLayer({
   entry: { placement, title, content, open, onClose },
   onTop,
@@ -33,7 +35,7 @@ export function OverlayLayer({
   const [pull] = useState(() => new Animated.Value(0));
   const shown = useEasedFlag(open, { appear: true, onRest: open ? () => setArrived(true) : onGone });
   const atBottom = placement === 'bottom';
-  const rise = shown.interpolate({ inputRange: [0, 1], outputRange: [atBottom ? 160 : 16, 0] });
+  const rise = shown.interpolate({ inputRange: [0, 1], outputRange: [RISE[placement], 0] });
 
   useAndroidBack(onTop, onClose);
   useAnnouncement(title);
@@ -44,7 +46,11 @@ export function OverlayLayer({
         <Animated.View style={[styles.scrim, { opacity: shown }]} />
         <KeyboardAvoidingView
           behavior="padding"
-          style={[styles.room, atBottom && styles.roomBottom, { paddingTop: insets.top + spacing.lg }]}
+          style={[
+            styles.room,
+            atBottom && styles.roomBottom,
+            placement !== 'full' && { paddingTop: insets.top + spacing.lg },
+          ]}
         >
           <Pressable
             aria-hidden
@@ -60,7 +66,8 @@ export function OverlayLayer({
             onAccessibilityEscape={onClose}
             style={[
               styles.panel,
-              atBottom ? [styles.sheet, { paddingBottom: insets.bottom }] : styles.dialog,
+              styles[placement],
+              atBottom && { paddingBottom: insets.bottom },
               { opacity: shown, transform: [{ translateY: Animated.add(rise, pull) }] },
             ]}
           >
@@ -81,6 +88,7 @@ const useStyles = makeStyles(({ colors, radii }) => ({
   room: { flex: 1, justifyContent: 'center' },
   roomBottom: { justifyContent: 'flex-end' },
   panel: { flexShrink: 1, backgroundColor: colors.card },
-  sheet: { ...column, paddingTop: spacing.md, borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet },
-  dialog: { width: '90%', maxWidth: 400, alignSelf: 'center', marginBottom: spacing.xl, borderRadius: radii.sheet },
+  full: { flex: 1 },
+  bottom: { ...column, paddingTop: spacing.md, borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet },
+  centre: { width: '90%', maxWidth: 400, alignSelf: 'center', marginBottom: spacing.xl, borderRadius: radii.sheet },
 }));

@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing, type Tone } from '@/src/infrastructure/theme/tokens';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
+
+const NARROWEST_TITLE = 112;
 
 export interface RowContentProps {
   title: string;
@@ -39,11 +41,12 @@ export function RowContent({
   chevron,
   destructive,
 }: RowContentProps) {
+  const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.row}>
       {leading ?? (icon && <IconTile icon={icon} tone={destructive ? 'red' : tone} size={tileSize} />)}
       <View style={styles.body}>
-        <View style={styles.texts}>
+        <View style={[styles.texts, { flexBasis: NARROWEST_TITLE * fontScale }]}>
           <AppText variant="bodyStrong" color={destructive ? 'error' : 'text'}>
             {title}
           </AppText>
@@ -75,6 +78,6 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     rowGap: spacing.xs,
   },
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 112, gap: 1 },
+  texts: { flexGrow: 1, flexShrink: 1, gap: 1 },
   trailing: { maxWidth: '100%' },
 });

@@ -5,7 +5,7 @@ import { createObservable } from '@/src/shared/observable';
 
 export interface OverlayEntry {
   id: string;
-  placement: 'bottom' | 'centre';
+  placement: 'bottom' | 'centre' | 'full';
   title: string;
   scheme: Scheme;
   content: ReactNode;
