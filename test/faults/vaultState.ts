@@ -5,7 +5,7 @@ import { images } from '@/src/features/images/data/tables';
 import { variantsOf } from '@/src/features/images/domain/StoredImage';
 
 import { openTestVault } from '../support/testVault';
-import { filesUnder, leakingFiles } from './leaks';
+import { fileNames, leakingFiles } from './leaks';
 
 /** Every row of every table, and a digest of every decrypted file that a row refers to. */
 export async function vaultState(vault) {
@@ -43,7 +43,7 @@ export async function stateAfterRelaunch(phone, migrations?) {
   ];
   // SQLite reuses a journal that a kill left before it was ever valid.
   const mayStay = /^cache\/Outbox\/|records\.db-journal$|preferences\.json/;
-  const inTheApp = filesUnder(phone.folder).filter(
+  const inTheApp = fileNames(phone.folder).filter(
     (name) => /^(documents|cache|keystore)\//.test(name) && !mayStay.test(name),
   );
   expect(inTheApp.sort()).toEqual(expected.sort());

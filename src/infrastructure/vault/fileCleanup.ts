@@ -5,21 +5,26 @@ import type { SealedFiles } from './SealedFiles';
 import type { Vault } from './Vault';
 
 const NOTE_DELETED_IMAGES = `
-  PRAGMA temp_store = MEMORY;
-  CREATE TEMP TABLE deleted_images (id TEXT);
-  CREATE TEMP TRIGGER note_deleted_image AFTER DELETE ON main.images
+  CREATE TEMP TABLE IF NOT EXISTS deleted_images (id TEXT);
+  CREATE TEMP TRIGGER IF NOT EXISTS note_deleted_image AFTER DELETE ON main.images
   BEGIN INSERT INTO deleted_images VALUES (old.id); END;
-  CREATE TEMP TRIGGER keep_reinserted_image AFTER INSERT ON main.images
+  CREATE TEMP TRIGGER IF NOT EXISTS keep_reinserted_image AFTER INSERT ON main.images
   BEGIN DELETE FROM deleted_images WHERE id = new.id; END;`;
 
 /** Gives a `write` that takes files away with their rows, so that no flow has to list what a cascade removes. */
 export async function writeWithFileCleanup(database: Database, files: SealedFiles): Promise<Database['write']> {
-  await database.read((_, connection) => connection.exec(NOTE_DELETED_IMAGES));
+  await database.read((_, connection) => connection.exec('PRAGMA temp_store = MEMORY'));
+  let noting = false;
   return async (work) => {
-    const { result, deleted } = await database.write(async (sql, connection) => ({
-      result: await work(sql, connection),
-      deleted: await connection.query('DELETE FROM deleted_images RETURNING id'),
-    }));
+    const { result, deleted } = await database.write(async (sql, connection) => {
+      // Left to the first write, so that opening and reading write nothing.
+      if (!noting) await connection.exec(NOTE_DELETED_IMAGES);
+      return {
+        result: await work(sql, connection),
+        deleted: await connection.query('DELETE FROM deleted_images RETURNING id'),
+      };
+    });
+    noting = true;
     await files.remove(deleted.map(([id]) => String(id))).catch(ignore);
     return result;
   };

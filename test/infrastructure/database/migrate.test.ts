@@ -6,7 +6,7 @@ import { getTableConfig, SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import { MIGRATIONS } from '@/src/infrastructure/database/migrate';
 import { createVaultSession } from '@/src/infrastructure/vault/VaultSession';
-import { filesUnder } from '@/test/faults/leaks';
+import { fileNames } from '@/test/faults/leaks';
 import { vaultState } from '@/test/faults/vaultState';
 import { openTestVault } from '@/test/support/testVault';
 import { rebuildOfVehicles, storePaperedVehicle } from '@/test/support/vaultRows';
@@ -41,7 +41,7 @@ test('the bundled scripts are the SQL files', () => {
 });
 
 test('the migrations make every column that the features declare, and no other', async () => {
-  const declared = filesUnder('src/features')
+  const declared = fileNames('src/features')
     .filter((name) => name.endsWith('data/tables.ts'))
     .flatMap((name) => Object.values(jest.requireActual(`@/src/features/${name}`)))
     .filter((exported) => is(exported, SQLiteTable))

@@ -3,13 +3,13 @@ import { readFileSync, rmSync } from 'node:fs';
 import { vehicles } from '@/src/features/vehicles/data/tables';
 import { keyAlias, vaultFolder } from '@/src/infrastructure/vault/vaultFolders';
 import { createVaultSession } from '@/src/infrastructure/vault/VaultSession';
-import { filesUnder } from '@/test/faults/leaks';
+import { fileNames } from '@/test/faults/leaks';
 import { stateAfterRelaunch, vaultState } from '@/test/faults/vaultState';
 import { freshPhone, openTestVault } from '@/test/support/testVault';
 import { storePaperedVehicle } from '@/test/support/vaultRows';
 
 const bytesOnDisk = ({ folder }) =>
-  Object.fromEntries(filesUnder(folder).map((name) => [name, readFileSync(`${folder}/${name}`, 'base64')]));
+  Object.fromEntries(fileNames(folder).map((name) => [name, readFileSync(`${folder}/${name}`, 'base64')]));
 
 async function usedVault() {
   const app = await openTestVault();
@@ -61,7 +61,7 @@ test('no vault is made under a key that the keystore dropped', async () => {
   jest.spyOn(device.keystore, 'set').mockResolvedValueOnce();
   const session = createVaultSession(device);
   expect(await session.open()).toEqual({ status: 'trouble', trouble: 'keyUnreadable' });
-  expect(filesUnder(folder).filter((name) => name.endsWith('.db'))).toEqual([]);
+  expect(fileNames(folder).filter((name) => name.endsWith('.db'))).toEqual([]);
   expect((await session.open()).status).toBe('open');
 });
 
@@ -85,13 +85,13 @@ test('a fresh start after a lost key leaves nothing of the old vault', async () 
   await session.open();
   await session.erase();
   expect((await vaultState(await session.vault())).tables.vehicles).toEqual([]);
-  expect(filesUnder(phone.folder).filter((name) => name.includes(vault.id))).toEqual([]);
+  expect(fileNames(phone.folder).filter((name) => name.includes(vault.id))).toEqual([]);
 });
 
 test('deleting a row removes the files of every image that goes with it', async () => {
   const { vault, phone } = await usedVault();
   await vault.write((sql) => sql.delete(vehicles));
-  expect(filesUnder(phone.folder).filter((name) => name.includes('/files/'))).toEqual([]);
+  expect(fileNames(phone.folder).filter((name) => name.includes('/files/'))).toEqual([]);
 });
 
 test('an unsaved photo outlives a lock, but not a relaunch', async () => {

@@ -1,6 +1,6 @@
 import { sweepAtLaunch, takeRecoveredPhotos } from '@/src/features/images/application/recoveredPhotos';
 import { makeScratchFolder, removeDecryptedCopies, shareCopy } from '@/src/infrastructure/vault/caches';
-import { filesUnder } from '@/test/faults/leaks';
+import { fileNames } from '@/test/faults/leaks';
 import { makeTestImage } from '@/test/support/testImage';
 import { freshPhone } from '@/test/support/testVault';
 
@@ -12,11 +12,11 @@ test('a shared file stays for a day, and the previewed one goes at once', async 
 
   controls.moveClock(23 * 3600);
   await removeDecryptedCopies(device);
-  expect(filesUnder(folder)).toEqual([expect.stringMatching(/^cache\/Outbox\/.*\/Report\.pdf$/)]);
+  expect(fileNames(folder)).toEqual([expect.stringMatching(/^cache\/Outbox\/.*\/Report\.pdf$/)]);
 
   controls.moveClock(3600);
   await removeDecryptedCopies(device);
-  expect(filesUnder(folder)).toEqual([]);
+  expect(fileNames(folder)).toEqual([]);
 });
 
 test('launching removes picked files, but not the photo that Android still has to hand over', async () => {
@@ -27,6 +27,6 @@ test('launching removes picked files, but not the photo that Android still has t
 
   const recovered = await takeRecoveredPhotos(device);
   expect(recovered).toHaveLength(1);
-  expect(filesUnder(folder).map((name) => `file:///${name}`)).toEqual([recovered[0].uri]);
+  expect(fileNames(folder).map((name) => `file:///${name}`)).toEqual([recovered[0].uri]);
   expect(await takeRecoveredPhotos(device)).toEqual([]);
 });

@@ -1,0 +1,50 @@
+/** Runs in the page: lists text that is cut off or sticks out, and targets too small for a thumb. */
+export function layoutFaults() {
+  const faults = new Set();
+  const root = document.querySelector('#root');
+  const isShown = (element) => element.checkVisibility() && !element.closest('[aria-hidden="true"], [inert]');
+  const nameOf = (element) => (element.getAttribute('aria-label') ?? element.textContent).slice(0, 40);
+
+  const walker = document.createTreeWalker(root, NodeFilter.SHOW_TEXT);
+  while (walker.nextNode()) {
+    const element = walker.currentNode.parentElement;
+    if (!walker.currentNode.textContent.trim() || !isShown(element) || element.closest('svg')) continue;
+    const range = document.createRange();
+    range.selectNodeContents(walker.currentNode);
+    const text = range.getBoundingClientRect();
+    for (let box = element; box !== root.parentElement; box = box.parentElement) {
+      const { overflowX, textOverflow, display } = getComputedStyle(box);
+      // Sideways scrolling and an ellipsis are deliberate.
+      if (['auto', 'scroll'].includes(overflowX) || textOverflow === 'ellipsis') break;
+      const { left, right } = box.getBoundingClientRect();
+      const slack = 6;
+      if (display !== 'contents' && (text.left < left - slack || text.right > right + slack))
+        faults.add(`Overflows: ${nameOf(element)}`);
+    }
+  }
+
+  const roles = ['button', 'tab', 'radio', 'checkbox', 'switch', 'link'].map((role) => `[role=${role}]`);
+  for (const control of [...root.querySelectorAll(['button', ...roles].join())].filter(isShown)) {
+    if (Math.min(control.offsetWidth, control.offsetHeight) < 48) {
+      faults.add(`${control.offsetWidth}×${control.offsetHeight} target: ${nameOf(control)}`);
+    }
+  }
+  return [...faults];
+}
+
+/** Runs in the page: scales text as a phone's font size setting does, leaving icons and tabs, which cap their own. */
+export function scaleText(factor) {
+  const elements = [...document.querySelectorAll('#root [dir=auto]')].filter(
+    (element) => !element.closest('[role=tab]'),
+  );
+  const sizes = elements.map((element) => {
+    const { fontSize, lineHeight, fontFamily } = getComputedStyle(element);
+    return (
+      fontFamily.includes('Outfit') && {
+        fontSize: `${parseFloat(fontSize) * factor}px`,
+        lineHeight: `${parseFloat(lineHeight) * factor}px`,
+      }
+    );
+  });
+  elements.forEach((element, index) => Object.assign(element.style, sizes[index]));
+}
