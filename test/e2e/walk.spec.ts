@@ -50,7 +50,8 @@ async function inspect(page, look, name) {
   await page.emulateMedia({ colorScheme: look === 'dark' ? 'dark' : 'light' });
   await stillness(page);
   if (look === 'large-text') await page.evaluate(scaleText, 2);
-  if (process.env.SCREENSHOTS) await page.screenshot({ path: `screenshots/${look}/${name}.png` });
+  if (process.env.SCREENSHOTS)
+    await page.screenshot({ path: `screenshots/${look}/${name}.png`, style: '.panel-handle { display: none }' });
   expect.soft(await page.evaluate(layoutFaults), `Layout of ${name}, ${look}`).toEqual([]);
   if (look === 'large-text') await page.evaluate(scaleText, 0.5);
   else expect.soft(await seriousViolations(page), `Accessibility of ${name}, ${look}`).toEqual([]);
