@@ -21,6 +21,9 @@ export function listDocuments(sql: Sql, vehicleId?: string): Promise<VaultDocume
     .where(vehicleId === undefined ? undefined : or(eq(documents.vehicleId, vehicleId), isNull(documents.vehicleId)));
 }
 
+export const listSeries = (sql: Sql, seriesId: string): Promise<VaultDocument[]> =>
+  sql.select().from(documents).where(eq(documents.seriesId, seriesId));
+
 const findDocument = (sql: Sql, id: string) => sql.select().from(documents).where(eq(documents.id, id)).get();
 
 export const getDocument = async (sql: Sql, id: string): Promise<VaultDocument> => found(await findDocument(sql, id));

@@ -8,4 +8,9 @@ declare module '@/src/infrastructure/navigation/routes' {
   }
 }
 
-export const documentScreens = {} satisfies Screens;
+export const documentScreens = {
+  DocumentForm: {
+    load: () => require('./screens/DocumentFormScreen').DocumentFormScreen,
+    resumeLabel: 'documents.form.resume',
+  },
+} satisfies Screens;

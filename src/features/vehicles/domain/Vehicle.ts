@@ -1,3 +1,5 @@
+import type { DistanceUnit } from '@/src/shared/distance';
+
 /** What the driver types. Blank text is the empty string. */
 export interface VehicleDetails {
   nickname: string;
@@ -6,7 +8,7 @@ export interface VehicleDetails {
   year: number | null;
   plate: string;
   vin: string;
-  unit: 'km' | 'mi';
+  unit: DistanceUnit;
 }
 
 export interface Vehicle extends VehicleDetails {

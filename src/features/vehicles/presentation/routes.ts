@@ -7,4 +7,11 @@ declare module '@/src/infrastructure/navigation/routes' {
   }
 }
 
-export const vehicleScreens = {} satisfies Screens;
+export const vehicleScreens = {
+  Vault: { load: () => require('./screens/VaultScreen').VaultScreen },
+  VehicleDetail: { load: () => require('./screens/VehicleDetailScreen').VehicleDetailScreen },
+  VehicleForm: {
+    load: () => require('./screens/VehicleFormScreen').VehicleFormScreen,
+    resumeLabel: 'vehicles.form.resume',
+  },
+} satisfies Screens;

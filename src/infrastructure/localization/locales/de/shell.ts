@@ -9,6 +9,7 @@ export const shell: Strings['shell'] = {
   },
   quickActions: {
     title: 'Was brauchst du?',
+    trafficStop: 'Kontrolle',
   },
   discard: {
     title: 'Änderungen verwerfen?',

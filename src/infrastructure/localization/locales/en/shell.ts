@@ -7,6 +7,7 @@ export const shell = {
   },
   quickActions: {
     title: 'What do you need?',
+    trafficStop: 'Traffic Stop',
   },
   discard: {
     title: 'Discard your changes?',

@@ -9,6 +9,7 @@ export const shell: Strings['shell'] = {
   },
   quickActions: {
     title: '¿Qué necesitas?',
+    trafficStop: 'Control',
   },
   discard: {
     title: '¿Descartar los cambios?',

@@ -9,6 +9,7 @@ export const shell: Strings['shell'] = {
   },
   quickActions: {
     title: 'Neye ihtiyacınız var?',
+    trafficStop: 'Trafik kontrolü',
   },
   discard: {
     title: 'Değişiklikler silinsin mi?',

@@ -1,0 +1,56 @@
+import { useWatch, type Control } from 'react-hook-form';
+
+import { DayField } from '@/components/form/DayField';
+import { FieldRow } from '@/components/form/FieldRow';
+import { TextField } from '@/components/form/TextField';
+import { useLocalizer } from '@/src/infrastructure/localization/useLocalizer';
+
+import type { DocumentInput } from '../../domain/documentForm';
+import { issuerLabel, numberLabel, phoneLabel } from '../../domain/labels';
+import { coverGap } from '../../domain/renewals';
+import type { VaultDocument } from '../../domain/VaultDocument';
+import { GapBanner } from './GapBanner';
+
+interface DocumentFieldsProps {
+  control: Control<DocumentInput, unknown, DocumentInput>;
+  previous?: VaultDocument;
+  renewal?: VaultDocument;
+}
+
+/** What is printed on the document, and any gap that its dates leave. */
+export function DocumentFields({ control, previous, renewal }: DocumentFieldsProps) {
+  const { t } = useLocalizer();
+  const [type, startsOn, expiresOn] = useWatch({ control, name: ['type', 'startsOn', 'expiresOn'] });
+  const phone = phoneLabel(type);
+  return (
+    <>
+      {type === 'other' && (
+        <TextField
+          control={control}
+          name="title"
+          label={t('documents.form.title')}
+          placeholder={t('documents.form.titleExample')}
+          required
+        />
+      )}
+      <TextField control={control} name="number" label={t(numberLabel(type))} keyboard="code" />
+      <TextField control={control} name="issuer" label={t(issuerLabel(type))} keyboard="name" />
+      {phone && <TextField control={control} name="claimsPhone" label={t(phone)} keyboard="phone" />}
+      {!!startsOn && (
+        <DayField
+          control={control}
+          name="startsOn"
+          label={t('documents.form.starts')}
+          hint={previous && t('documents.form.startsHint')}
+          required
+        />
+      )}
+      {previous && <GapBanner gap={coverGap(previous, { startsOn })} document={previous} />}
+      <FieldRow>
+        <DayField control={control} name="issuedOn" label={t('documents.form.issued')} />
+        <DayField control={control} name="expiresOn" label={t('documents.form.expires')} />
+      </FieldRow>
+      {renewal && <GapBanner gap={coverGap({ expiresOn }, renewal)} document={renewal} />}
+    </>
+  );
+}

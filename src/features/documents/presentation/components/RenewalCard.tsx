@@ -1,0 +1,42 @@
+import { Button } from '@/components/ui/Button';
+import { ListCard } from '@/components/ui/ListCard';
+import { vehicleTitle, type Vehicle } from '@/src/features/vehicles/domain/Vehicle';
+import { useLocalizer } from '@/src/infrastructure/localization/useLocalizer';
+import { useToday } from '@/src/infrastructure/localization/useToday';
+import { useAppNavigation } from '@/src/infrastructure/navigation/useAppNavigation';
+
+import type { VaultDocument } from '../../domain/VaultDocument';
+import { DOCUMENT_LOOKS } from '../documentLook';
+import { validityLine } from '../expiryWords';
+
+interface RenewalCardProps {
+  document: VaultDocument;
+  renewal?: VaultDocument;
+  vehicle?: Vehicle;
+}
+
+/** Says how long a stored document lasts and whose it is, and leads to its renewal. */
+export function RenewalCard({ document, renewal, vehicle }: RenewalCardProps) {
+  const localizer = useLocalizer();
+  const { t } = localizer;
+  const today = useToday();
+  const navigation = useAppNavigation();
+  return (
+    <ListCard
+      {...DOCUMENT_LOOKS[document.type]}
+      tileSize={40}
+      title={renewal ? t('documents.renew.renewed') : validityLine(document, today, localizer)}
+      subtitle={vehicle ? vehicleTitle(vehicle) : t('documents.everyVehicle')}
+      trailing={
+        <Button
+          compact
+          variant="outline"
+          label={t(renewal ? 'documents.renew.view' : 'documents.renew.action')}
+          onPress={() =>
+            navigation.replace('DocumentForm', renewal ? { documentId: renewal.id } : { renewsId: document.id })
+          }
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,9 @@
+import type { VaultDocument } from '@/src/features/documents/domain/VaultDocument';
+
+import type { Vehicle } from './Vehicle';
+
+/** Every vehicle and document, archived and past ones too. */
+export interface Garage {
+  vehicles: Vehicle[];
+  documents: VaultDocument[];
+}
