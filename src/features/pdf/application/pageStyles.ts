@@ -106,4 +106,34 @@ export const pageStyles = css`
     max-width: 44em;
     line-height: 1.55;
   }
+  .gallery {
+    display: flex;
+    gap: 16px;
+  }
+  .frame {
+    position: relative;
+  }
+  .frame > * {
+    position: absolute;
+    top: 0;
+    left: 0;
+    width: 100%;
+    height: 100%;
+    object-fit: contain;
+    object-position: left bottom;
+  }
+  .frame p {
+    display: flex;
+    align-items: center;
+    justify-content: center;
+    padding: 16px;
+    border: 1px dashed ${colors.outline};
+    text-align: center;
+    color: ${colors.secondary};
+  }
+  figcaption {
+    margin-top: 5px;
+    font-size: 11.5px;
+    line-height: 1.35;
+  }
 `;

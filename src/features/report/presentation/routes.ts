@@ -6,4 +6,9 @@ declare module '@/src/infrastructure/navigation/routes' {
   }
 }
 
-export const reportScreens = {} satisfies Screens;
+export const reportScreens = {
+  ReportPreview: {
+    load: () => require('./screens/ReportPreviewScreen').ReportPreviewScreen,
+    resumeLabel: 'report.title',
+  },
+} satisfies Screens;

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { BarHeader } from '@/components/ui/BarHeader';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -6,6 +7,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Spinner } from '@/components/ui/Spinner';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { useLocalizer } from '@/src/infrastructure/localization/useLocalizer';
+import { spacing } from '@/src/infrastructure/theme/tokens';
 
 import type { Pdf } from '../hooks/usePdf';
 import { PdfPages } from './PdfPages';
@@ -15,27 +17,28 @@ interface PdfPreviewProps {
   pdf: Pdf;
   /** Called when the share sheet returns, which it does on cancel too. A rejection is shown. */
   onShared?(): unknown;
-  /** Banners, drawn above the file's name once it is ready. */
+  headerAction?: ReactNode;
+  /** Notices, drawn beneath the pages. Leave it out while there are none. */
   children?: ReactNode;
 }
 
 /** A whole screen for the result of `usePdf`. */
-export function PdfPreview({ pdf, onShared, children }: PdfPreviewProps) {
+export function PdfPreview({ pdf, onShared, headerAction, children }: PdfPreviewProps) {
   const { t } = useLocalizer();
-  const header = <BarHeader title={t('pdf.title')} />;
+  const header = <BarHeader title={t('pdf.title')} action={headerAction} />;
   useAnnouncement(t(`pdf.status.${pdf.status}`));
 
   if (pdf.status === 'ready') {
     const { file, about } = pdf;
-    const footer = (
-      <>
-        {children}
-        <ShareBar file={file} title={about.title} onShared={onShared} />
-      </>
-    );
+    const footer = <ShareBar file={file} title={about.title} onShared={onShared} />;
     return (
       <Screen header={header} footer={footer} scroll={false}>
         <PdfPages uri={file.uri} label={`${about.title} · ${about.subtitle}`} />
+        {!!children && (
+          <ScrollView alwaysBounceVertical={false} style={styles.notices} contentContainerStyle={styles.noticeList}>
+            {children}
+          </ScrollView>
+        )}
       </Screen>
     );
   }
@@ -56,3 +59,8 @@ export function PdfPreview({ pdf, onShared, children }: PdfPreviewProps) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  notices: { flexGrow: 0, maxHeight: '60%' },
+  noticeList: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingVertical: spacing.md },
+});

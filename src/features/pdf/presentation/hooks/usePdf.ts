@@ -27,9 +27,8 @@ export function usePdf<Composed extends PdfDocument>(
 
   const make = useEffectEvent(async (closed: AbortSignal) => {
     const document = await compose(await vaultContext(services), localizer);
-    const file = await printPdf(services.device, localizer, document, closed);
     const { body, ...about } = document;
-    if (file) setPdf({ status: 'ready', file, about });
+    return { about, file: await printPdf(services.device, localizer, document, closed) };
   });
 
   useEffect(() => {
@@ -38,9 +37,10 @@ export function usePdf<Composed extends PdfDocument>(
       setPdf({ status: 'printing' });
       setAttempt(attempt + 1);
     }
-    make(preview.signal).catch((error: unknown) => {
-      if (!preview.signal.aborted) setPdf({ status: 'failed', problem: toProblem(error, 'pdf.printFailed'), retry });
-    });
+    make(preview.signal).then(
+      ({ file, about }) => file && setPdf({ status: 'ready', file, about }),
+      (error: unknown) => setPdf({ status: 'failed', problem: toProblem(error, 'pdf.printFailed'), retry }),
+    );
     return () => preview.abort();
   }, [attempt]);
 

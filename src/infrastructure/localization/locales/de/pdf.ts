@@ -13,4 +13,5 @@ export const pdf: Strings['pdf'] = {
   size: '%{size} · Du wählst, wer es bekommt',
   share: 'Teilen',
   shareFailed: 'Das Teilen ließ sich nicht öffnen. Bitte versuche es noch einmal.',
+  damagedPhoto: 'Dieses Foto ist beschädigt und kann nicht angezeigt werden.',
 };

@@ -11,4 +11,5 @@ export const pdf = {
   size: '%{size} · You choose who gets it',
   share: 'Share',
   shareFailed: 'Sharing didn’t open. Please try again.',
+  damagedPhoto: 'This photo is damaged and can’t be shown.',
 };

@@ -13,4 +13,5 @@ export const pdf: Strings['pdf'] = {
   size: '%{size} · Tú eliges quién lo recibe',
   share: 'Compartir',
   shareFailed: 'No se pudo abrir el menú para compartir. Inténtalo de nuevo.',
+  damagedPhoto: 'Esta foto está dañada y no se puede mostrar.',
 };

@@ -13,4 +13,5 @@ export const pdf: Strings['pdf'] = {
   size: '%{size} · Alıcıyı siz seçersiniz',
   share: 'Paylaş',
   shareFailed: 'Paylaşım açılamadı. Lütfen tekrar deneyin.',
+  damagedPhoto: 'Bu fotoğraf bozuk olduğu için gösterilemiyor.',
 };
