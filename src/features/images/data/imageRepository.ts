@@ -1,4 +1,4 @@
-import { and, asc, eq, isNotNull, notInArray } from 'drizzle-orm/sql/expressions';
+import { and, asc, eq, inArray, isNotNull, notInArray } from 'drizzle-orm/sql/expressions';
 
 import type { Sql } from '@/src/infrastructure/database/Database';
 
@@ -11,12 +11,12 @@ export type ImageRow = typeof images.$inferSelect;
 
 type Attachment = StoredImage & Partial<Pick<ImageRow, 'side' | 'caption' | 'category' | 'shot'>>;
 
-/** The images of one owner, or without an id of every owner of that kind, in their order. */
-export function listImages(sql: Sql, owner: OwnerColumn, ownerId?: string): Promise<ImageRow[]> {
+/** The images of the given owners, or without an id of every owner of that kind, in their order. */
+export function listImages(sql: Sql, owner: OwnerColumn, ownerIds?: string | string[]): Promise<ImageRow[]> {
   return sql
     .select()
     .from(images)
-    .where(ownerId === undefined ? isNotNull(images[owner]) : eq(images[owner], ownerId))
+    .where(ownerIds === undefined ? isNotNull(images[owner]) : inArray(images[owner], [ownerIds].flat()))
     .orderBy(asc(images.position));
 }
 

@@ -3,7 +3,7 @@ import type { Localizer } from '@/src/infrastructure/localization/createLocalize
 import type { SlotImage } from '../domain/slots';
 import { isPdf } from '../domain/StoredImage';
 
-/** "Front side", "Image 2" or "PDF 1". */
+/** "Front", "Image 2" or "PDF 1". */
 export function imageName(t: Localizer['t'], image: SlotImage, among: SlotImage[]): string {
   if (image.side) return t(`images.side.${image.side}`);
   const number = among.filter((other) => isPdf(other) === isPdf(image)).findIndex(({ id }) => id === image.id) + 1;

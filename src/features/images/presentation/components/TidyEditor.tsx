@@ -73,7 +73,7 @@ function Workbench({ image, initial, apply }: WorkbenchProps) {
         )}
       </View>
       <Toolbar>
-        <SegmentedControl
+        <SegmentedControl<Edge>
           label={t('images.tidy.edge')}
           options={EDGES.map((value) => ({ value, label: t(`images.tidy.edges.${value}`) }))}
           value={edge}

@@ -1,0 +1,85 @@
+import { useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Carousel, type CarouselPanGesture, type CarouselRef } from 'react-native-reanimated-carousel';
+
+import { Coverable } from '@/components/ui/Coverable';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { documentTitle } from '@/src/features/documents/domain/labels';
+import { AttachmentViewer } from '@/src/features/images/presentation/components/AttachmentViewer';
+import { useLocalizer } from '@/src/infrastructure/localization/useLocalizer';
+import { useToday } from '@/src/infrastructure/localization/useToday';
+import { spacing } from '@/src/infrastructure/theme/tokens';
+
+import { type StopCard, stopCards, type StopPapers } from '../../domain/stopCards';
+import { PaperCard } from './PaperCard';
+
+const SLIDE = { type: 'timing', duration: 250 } as const;
+
+/** A card this far from its place, as a share of its width, is being swiped and not tapped. */
+const SWIPING = 0.05;
+
+/** Leaves vertical drags to a card that is taller than the screen. */
+function swipeSidewaysOnly(gesture: CarouselPanGesture) {
+  gesture.activeOffsetX([-12, 12]);
+  gesture.config.touchAction = 'pan-y';
+}
+
+export function StopDeck({ papers }: { papers: StopPapers }) {
+  const { t } = useLocalizer();
+  const cards = stopCards(papers, useToday());
+  const carousel = useRef<CarouselRef>(null);
+  const [current, setCurrent] = useState(0);
+  const [viewed, setViewed] = useState<{ card: StopCard; imageId: string }>();
+
+  if (cards.length === 0) {
+    return <EmptyState icon="card-off" title={t('trafficStop.empty.title')} message={t('trafficStop.empty.message')} />;
+  }
+
+  function show(index: number) {
+    setCurrent(index);
+    carousel.current?.scrollTo({ index, animated: false });
+  }
+
+  return (
+    <>
+      <View style={styles.switcher}>
+        <SegmentedControl
+          label={t('trafficStop.documents')}
+          options={cards.map((card, value) => ({ value, label: documentTitle(card, t) }))}
+          value={current}
+          onChange={show}
+        />
+      </View>
+      {/* With no render window every card stays mounted, so none is blank while it slides in. */}
+      <Carousel
+        ref={carousel}
+        data={cards}
+        keyExtractor={({ id }) => id}
+        loop={false}
+        animation={SLIDE}
+        onConfigurePanGesture={swipeSidewaysOnly}
+        onSnapToItem={setCurrent}
+        style={styles.fill}
+        renderItem={({ item: card, index, relativeProgress }) => (
+          <Coverable covered={index !== current} style={styles.fill}>
+            <PaperCard
+              card={card}
+              onView={(imageId) => Math.abs(relativeProgress.get()) < SWIPING && setViewed({ card, imageId })}
+            />
+          </Coverable>
+        )}
+      />
+      {viewed && (
+        <AttachmentViewer
+          images={viewed.card.images}
+          startId={viewed.imageId}
+          title={documentTitle(viewed.card, t)}
+          onClose={() => setViewed(undefined)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ switcher: { paddingHorizontal: spacing.gutter }, fill: { flex: 1 } });

@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import { AppText } from '@/components/ui/AppText';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { column } from '@/components/ui/column';
+import { type Vehicle, vehicleTitle } from '@/src/features/vehicles/domain/Vehicle';
+import { vehicleByline } from '@/src/features/vehicles/presentation/vehicleLook';
+import { useLocalizer } from '@/src/infrastructure/localization/useLocalizer';
+import { makeStyles } from '@/src/infrastructure/theme/makeStyles';
+
+interface StopPageProps {
+  vehicle?: Vehicle | null;
+  onExit(): void;
+  children: ReactNode;
+}
+
+export function StopPage({ vehicle, onExit, children }: StopPageProps) {
+  const { t } = useLocalizer();
+  const styles = useStyles();
+  const byline = vehicle && vehicleByline(vehicle);
+  return (
+    <SafeAreaView style={styles.page}>
+      <View style={styles.header}>
+        <View style={styles.titles}>
+          <AppText role="heading" variant="subtitle" maxFontSizeMultiplier={1.3}>
+            {vehicle ? vehicleTitle(vehicle) : t('trafficStop.title')}
+          </AppText>
+          {!!byline && (
+            <AppText variant="note" color="secondary" maxFontSizeMultiplier={1.3}>
+              {byline}
+            </AppText>
+          )}
+        </View>
+        <Button variant="outline" compact icon="lock" label={t('trafficStop.exit')} onPress={onExit} />
+      </View>
+      <View style={styles.body}>{children}</View>
+      <View style={styles.footer}>
+        <Banner message={t('trafficStop.banner')} />
+      </View>
+    </SafeAreaView>
+  );
+}
+
+const useStyles = makeStyles(({ colors, spacing }) => {
+  const bar = { ...column, paddingHorizontal: spacing.gutter, paddingVertical: spacing.md };
+  return {
+    page: { flex: 1, backgroundColor: colors.page },
+    header: { ...bar, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+    titles: { flex: 1 },
+    body: { ...column, flex: 1, gap: spacing.md },
+    footer: bar,
+  };
+});

@@ -1,0 +1,39 @@
+import { FlatList } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { BarHeader } from '@/components/ui/BarHeader';
+import { ListCard } from '@/components/ui/ListCard';
+import { PlateBadge } from '@/components/ui/PlateBadge';
+import { Screen } from '@/components/ui/Screen';
+import { useContentStyle } from '@/components/ui/useContentStyle';
+import { type Vehicle, vehicleSubtitle, vehicleTitle } from '@/src/features/vehicles/domain/Vehicle';
+import { vehicleByline, vehicleLook } from '@/src/features/vehicles/presentation/vehicleLook';
+import { useLocalizer } from '@/src/infrastructure/localization/useLocalizer';
+
+export function VehicleChoice({ vehicles, onChoose }: { vehicles: Vehicle[]; onChoose(id: string): void }) {
+  const { t } = useLocalizer();
+  const contentStyle = useContentStyle();
+  return (
+    <Screen scroll={false} header={<BarHeader title={t('trafficStop.title')} leading="close" />}>
+      <FlatList
+        data={vehicles}
+        contentContainerStyle={contentStyle}
+        ListHeaderComponent={
+          <AppText role="heading" variant="subtitle">
+            {t('trafficStop.choose')}
+          </AppText>
+        }
+        renderItem={({ item: vehicle }) => (
+          <ListCard
+            {...vehicleLook(vehicle)}
+            title={vehicleTitle(vehicle)}
+            subtitle={vehicleSubtitle(vehicle)}
+            label={[vehicleTitle(vehicle), vehicleByline(vehicle)].filter(Boolean).join(', ')}
+            trailing={<PlateBadge plate={vehicle.plate} />}
+            onPress={() => onChoose(vehicle.id)}
+          />
+        )}
+      />
+    </Screen>
+  );
+}
