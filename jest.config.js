@@ -8,6 +8,15 @@ const phoneProject = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/test/phone/**/*.test.{ts,tsx}'],
+  transform: {
+    '\\.[jt]sx?$': [
+      'babel-jest',
+      {
+        caller: { name: 'metro', bundler: 'jest', platform },
+        plugins: [require.resolve('./test/phone/support/importAsRequire')],
+      },
+    ],
+  },
   transformIgnorePatterns: [`/node_modules/(?!${PHONE_SOURCES})`, '/node_modules/@react-native/babel-preset/'],
   clearMocks: true,
   // Metro follows this package's "react-native" field, which Jest ignores.

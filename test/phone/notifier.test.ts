@@ -1,31 +1,5 @@
-import { device, isAndroid, nativeModule } from './support/nativeSide';
-
-nativeModule('ExpoNotificationChannelGroupManager', {});
-nativeModule('ExpoTopicSubscriptionModule', {});
-const channels = nativeModule('ExpoNotificationChannelManager', { setNotificationChannelAsync: jest.fn() });
-const permissions = nativeModule('ExpoNotificationPermissionsModule', {
-  getPermissionsAsync: jest.fn(),
-  requestPermissionsAsync: jest.fn(),
-});
-const scheduler = nativeModule('ExpoNotificationScheduler', {
-  scheduleNotificationAsync: jest.fn(),
-  cancelScheduledNotificationAsync: jest.fn(),
-  getAllScheduledNotificationsAsync: async () => [{ identifier: 'lead-1', content: {} }],
-});
-const presenter = nativeModule('ExpoNotificationPresenter', { dismissAllNotificationsAsync: jest.fn() });
-const handler = nativeModule('ExpoNotificationsHandlerModule', { handleNotificationAsync: jest.fn() });
-const push = nativeModule('ExpoPushTokenManager', { getDevicePushTokenAsync: jest.fn() });
-let lastTap = null;
-const taps = nativeModule('ExpoNotificationsEmitter', {
-  getLastNotificationResponse: () => lastTap,
-  clearLastNotificationResponse: () => (lastTap = null),
-});
-
-function tap(target) {
-  const content = isAndroid ? { dataString: JSON.stringify({ target }) } : { data: { target } };
-  lastTap = { notification: { request: { content } } };
-  taps.emit('onDidReceiveNotificationResponse', lastTap);
-}
+import { channels, handler, permissions, presenter, push, scheduler, tap } from './support/nativeNotifications';
+import { device, isAndroid } from './support/nativeSide';
 
 const reminder = (at) => ({ id: 'lead-1', at, title: 'Insurance', body: 'Expires soon.', target: 'document-1' });
 
