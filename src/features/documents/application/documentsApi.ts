@@ -1,9 +1,9 @@
 import { setImages } from '@/src/features/images/data/imageRepository';
+import type { SlotImage } from '@/src/features/images/domain/slots';
 import { running, vaultApi, writing } from '@/src/infrastructure/store/vaultApi';
 import { dayOf } from '@/src/shared/day';
 
 import { deleteDocument, saveDocument, type DocumentDraft } from '../data/documentRepository';
-import type { DocumentImage } from '../domain/documentForm';
 import type { DocumentTarget } from '../domain/VaultDocument';
 import { readDocumentFormStart, type DocumentFormStart } from './documentFormStart';
 
@@ -16,7 +16,7 @@ export const documentsApi = vaultApi.injectEndpoints({
       ),
       keepUnusedDataFor: 0,
     }),
-    storeDocument: build.mutation<void, DocumentDraft & { images: DocumentImage[] }>({
+    storeDocument: build.mutation<void, DocumentDraft & { images: SlotImage[] }>({
       queryFn: writing(async (sql, { images, ...document }, now) => {
         await saveDocument(sql, document, now);
         await setImages(sql, 'documentId', document.id, images);

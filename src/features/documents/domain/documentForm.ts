@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 
-import type { StoredImage } from '@/src/features/images/domain/StoredImage';
+import { imageList, type SlotImage } from '@/src/features/images/domain/slots';
 import type { StringKey } from '@/src/infrastructure/localization/keys';
 import { plusDays, type Day } from '@/src/shared/day';
 import { message, optionalDay, optionalText } from '@/src/shared/fieldRules';
@@ -8,10 +8,11 @@ import { message, optionalDay, optionalText } from '@/src/shared/fieldRules';
 import { phoneLabel } from './labels';
 import { DOCUMENT_TYPES, type DocumentDetails, type DocumentType } from './VaultDocument';
 
-export type DocumentImage = StoredImage & { side?: 'front' | 'back' | null };
+/** For every kind but the license, which has a front and a back. */
+export const MAX_DOCUMENT_IMAGES = 4;
 
 export interface DocumentInput extends DocumentDetails {
-  images: DocumentImage[];
+  images: SlotImage[];
 }
 
 const inOrder = (earlier: Day | null | undefined, later: Day | null) => !earlier || !later || earlier <= later;
@@ -20,12 +21,12 @@ const rule = (field: keyof DocumentInput, otherwise: StringKey, holds: (values: 
   z.refine<DocumentInput>(holds, { path: [field], error: message(otherwise) });
 
 /** `previous` is the document that this one renews. */
-export const documentSchema = (previous?: Pick<DocumentDetails, 'startsOn' | 'issuedOn'>) =>
+export const documentSchema = (previous?: Pick<DocumentDetails, 'startsOn' | 'issuedOn' | 'expiresOn'>) =>
   z
     .object({
       type: z.enum(DOCUMENT_TYPES),
       title: optionalText('nickname'),
-      images: z.array(z.custom<DocumentImage>()),
+      images: imageList(),
       number: optionalText(),
       issuer: optionalText(),
       claimsPhone: optionalText(),
@@ -54,6 +55,8 @@ export const documentSchema = (previous?: Pick<DocumentDetails, 'startsOn' | 'is
       ),
       rule('expiresOn', 'documents.form.expiresBeforeIssue', ({ issuedOn, expiresOn }) => inOrder(issuedOn, expiresOn)),
       rule('expiresOn', 'documents.form.expiresBeforeStart', ({ startsOn, expiresOn }) => inOrder(startsOn, expiresOn)),
+      // A renewal that never expires would silence every later warning.
+      rule('expiresOn', 'documents.form.renewalNeedsExpiry', ({ expiresOn }) => !previous?.expiresOn || !!expiresOn),
       rule('startsOn', 'documents.form.startsTooEarly', ({ startsOn }) =>
         inOrder(previous?.startsOn ?? previous?.issuedOn, startsOn),
       ),
@@ -67,7 +70,7 @@ export const fieldsDroppedBy = (type: DocumentType): ('title' | 'claimsPhone')[]
 
 export const documentInput = (
   document: Partial<DocumentDetails> & Pick<DocumentDetails, 'type' | 'remindLeadDays'>,
-  images: DocumentImage[] = [],
+  images: SlotImage[] = [],
 ): DocumentInput => ({
   type: document.type,
   title: document.title ?? '',

@@ -10,13 +10,14 @@ import { ProblemBanner } from '@/components/ui/ProblemBanner';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import { useConfirm } from '@/components/ui/useConfirm';
+import { ImageSlots } from '@/src/features/images/presentation/components/ImageSlots';
 import { useDevice } from '@/src/infrastructure/device/DeviceContext';
 import { useLocalizer } from '@/src/infrastructure/localization/useLocalizer';
 import { useKept } from '@/src/infrastructure/navigation/useRouteMemory';
 
 import type { DocumentFormStart } from '../../application/documentFormStart';
 import { useDeleteDocumentMutation, useStoreDocumentMutation } from '../../application/documentsApi';
-import { documentSchema, type DocumentInput } from '../../domain/documentForm';
+import { documentSchema, MAX_DOCUMENT_IMAGES, type DocumentInput } from '../../domain/documentForm';
 import { documentTitle } from '../../domain/labels';
 import { isCoreType } from '../../domain/VaultDocument';
 import { DocumentFields } from './DocumentFields';
@@ -81,6 +82,12 @@ export function DocumentForm({ initial, stored, vehicle, previous, renewal, open
     >
       {stored && <RenewalCard document={stored} renewal={renewal} vehicle={vehicle} />}
       {openTypes && vehicle && <TypeField form={form} types={openTypes} vehicle={vehicle} />}
+      <ImageSlots
+        form={form}
+        name="images"
+        label={t('documents.form.images')}
+        {...(type === 'license' ? { sides: true } : { max: MAX_DOCUMENT_IMAGES, allowsPdf: true })}
+      />
       <DocumentFields control={control} previous={previous} renewal={renewal} />
       {!isCoreType(type) && (
         <RowGroup>

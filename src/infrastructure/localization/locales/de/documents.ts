@@ -121,6 +121,8 @@ export const documents: Strings['documents'] = {
     startsTooEarly: 'Das neue Dokument kann nicht vor dem alten beginnen.',
     showAtStop: 'Bei einer Kontrolle zeigen',
     showAtStopHint: 'Nach den drei Hauptdokumenten',
+    images: 'Bilder',
+    renewalNeedsExpiry: 'Wähle das neue Ablaufdatum.',
   },
   remove: {
     action: 'Dokument löschen',

@@ -119,6 +119,8 @@ export const documents = {
     startsTooEarly: 'A renewal can’t start before the old document did.',
     showAtStop: 'Show at a traffic stop',
     showAtStopHint: 'After your three main papers',
+    images: 'Images',
+    renewalNeedsExpiry: 'Choose the new expiry date.',
   },
   remove: {
     action: 'Delete document',

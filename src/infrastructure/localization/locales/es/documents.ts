@@ -121,6 +121,8 @@ export const documents: Strings['documents'] = {
     startsTooEarly: 'La renovación no puede empezar antes que el documento anterior.',
     showAtStop: 'Mostrar en un control',
     showAtStopHint: 'Tras tus tres documentos principales',
+    images: 'Imágenes',
+    renewalNeedsExpiry: 'Elige el nuevo vencimiento.',
   },
   remove: {
     action: 'Eliminar documento',

@@ -121,6 +121,8 @@ export const documents: Strings['documents'] = {
     startsTooEarly: 'Yenileme, eski belgeden önce başlayamaz.',
     showAtStop: 'Trafik kontrolünde göster',
     showAtStopHint: 'Üç ana belgenizden sonra',
+    images: 'Görseller',
+    renewalNeedsExpiry: 'Yeni bitiş tarihini seçin.',
   },
   remove: {
     action: 'Belgeyi sil',
