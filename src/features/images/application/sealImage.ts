@@ -23,6 +23,8 @@ import type { StoredImage } from '../domain/StoredImage';
 export interface SealOptions {
   /** Also keeps a small copy for PDFs. */
   printCopy?: boolean;
+  /** Leaves the plaintext for the caller to remove, so that a photo that can't be retaken can be tried again. */
+  keepPicked?: boolean;
   /** Rotation and cropping for the decoded size, applied before shrinking. */
   edits?: (decoded: Size) => BitmapEdit[];
   /** If the picture is shrunk, gets it at its decoded size too, without metadata. A failure here loses only that. */
@@ -67,7 +69,7 @@ async function encode({ files }: Device, bitmap: Bitmap, format: Format, quality
 export async function sealImage(
   { device, vault }: VaultContext,
   picked: PickedImage,
-  { printCopy = false, edits, keepUnshrunk }: SealOptions = {},
+  { printCopy = false, keepPicked, edits, keepUnshrunk }: SealOptions = {},
 ): Promise<StoredImage> {
   const id = device.cipher.randomId();
   const format = formatFor(picked.uri);
@@ -121,7 +123,7 @@ export async function sealImage(
     throw error;
   } finally {
     bitmaps.forEach((bitmap) => bitmap.release());
-    await device.files.remove(picked.uri).catch(ignore);
+    if (!keepPicked) await device.files.remove(picked.uri).catch(ignore);
     if (needsReducedDecoding(picked)) await device.imageEditor.clearCaches().catch(ignore);
   }
 }

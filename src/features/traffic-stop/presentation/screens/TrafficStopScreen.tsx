@@ -20,7 +20,7 @@ export function TrafficStopScreen({ route, navigation }: ScreenProps<'TrafficSto
   const exit = () => navigation.goBack();
 
   // Above the error boundary, so that a card that throws does not open the way out.
-  useStopGuard(!choices);
+  useStopGuard('trafficStop.exitPrompt', !choices);
   useEffect(() => display.keepAwake(), [display]);
 
   return (

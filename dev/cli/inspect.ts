@@ -1,0 +1,22 @@
+import { createLocalizer } from '@/src/infrastructure/localization/createLocalizer';
+import { ProblemError, rootMessage } from '@/src/shared/problem';
+
+import { inspectLicense } from './inspectLicense';
+
+/** Gives what is printed as JSON. */
+type Inspector = (file: string, options: string[]) => Promise<unknown>;
+
+const INSPECTORS = new Map<string, Inspector>([['license', inspectLicense]]);
+
+const { t } = createLocalizer({ languages: ['en'], region: 'US', currency: null, uses24HourClock: null }, 'en');
+
+async function inspect([kind = '', file, ...options]: string[]) {
+  const inspector = INSPECTORS.get(kind);
+  if (!inspector || !file) throw new Error(`Usage: npm run -s inspect -- ${[...INSPECTORS.keys()].join('|')} FILE`);
+  console.log(JSON.stringify(await inspector(file, options), null, 2));
+}
+
+inspect(process.argv.slice(2)).catch((error: unknown) => {
+  console.error(error instanceof ProblemError ? t(error.key, error.values) : rootMessage(error));
+  process.exitCode = 1;
+});
