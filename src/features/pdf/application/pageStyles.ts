@@ -112,6 +112,7 @@ export const pageStyles = css`
   }
   .frame {
     position: relative;
+    border: 1px solid ${colors.border};
   }
   .frame > * {
     position: absolute;
@@ -120,14 +121,13 @@ export const pageStyles = css`
     width: 100%;
     height: 100%;
     object-fit: contain;
-    object-position: left bottom;
   }
   .frame p {
     display: flex;
     align-items: center;
     justify-content: center;
     padding: 16px;
-    border: 1px dashed ${colors.outline};
+    background: ${colors.inset};
     text-align: center;
     color: ${colors.secondary};
   }

@@ -10,9 +10,8 @@ export interface Picture {
 
 // A row's width in units of its height. Two landscape photos fill one, and so do three upright ones.
 const FULL_ROW = 2.05;
-const NARROWEST_ROW = 2.25;
 const WIDEST_ROW = 3.6;
-const LAST_ROW = 2.67;
+const UNFILLED_ROW = 2.67;
 
 /** Panoramas and long screenshots get the room of an ordinary photo, and are fitted into it. */
 const shapeOf = ({ width, height }: Picture) => Math.min(1.8, Math.max(0.7, width / height || 1));
@@ -43,7 +42,7 @@ function figure(picture: Picture, rowWidth: number, unreadable: string): Markup 
 /** Blocks for a `section`: rows of equally high pictures, uncropped, each above its caption. */
 export function galleryRows(pictures: Picture[], unreadable: string): Markup[] {
   return intoRows(pictures).map((row) => {
-    const width = widthOf(row) < FULL_ROW ? LAST_ROW : Math.max(NARROWEST_ROW, widthOf(row));
+    const width = widthOf(row) < FULL_ROW ? UNFILLED_ROW : widthOf(row);
     return html`<div class="gallery">${row.map((picture) => figure(picture, width, unreadable))}</div>`;
   });
 }

@@ -13,6 +13,7 @@ function paintedAsVehicle(place: number) {
   `;
 }
 
+// The overview's columns line up with those of the vehicles beneath it.
 export const reportStyles = css`
   .overview {
     font-size: 14px;
@@ -20,7 +21,7 @@ export const reportStyles = css`
   }
   .overview .columns {
     display: grid;
-    grid-template-columns: repeat(3, 1fr);
+    grid-template-columns: calc((100% + 32px) / 3) calc((100% - 40px) / 3) 1fr;
     gap: 12px 16px;
   }
   .overview .quiet {
@@ -32,6 +33,12 @@ export const reportStyles = css`
   .next > .entry {
     padding-top: 10px;
     border-top: 1px solid ${colors.border};
+  }
+  span.label {
+    margin-right: 2px;
+  }
+  ul {
+    padding-left: 15px;
   }
   .value {
     display: inline-block;

@@ -11,7 +11,7 @@ import type { Translate } from '@/src/infrastructure/localization/keys';
 import type { Colors } from '@/src/infrastructure/theme/tokens';
 
 import { type InvolvedVehicle, involvedVehicles } from './involvedVehicles';
-import { letterBadge, line, stack } from './lines';
+import { letterBadge, line } from './lines';
 
 function vehicleKey(place: number, vehicle: InvolvedVehicle | undefined, t: Translate) {
   const whose = t(place === 0 ? 'report.mine.vehicle' : 'report.theirs.vehicle');
@@ -22,8 +22,15 @@ function vehicleKey(place: number, vehicle: InvolvedVehicle | undefined, t: Tran
 function impactCard(vehicle: InvolvedVehicle, colors: Colors, t: Translate): Markup[] {
   const { place, impacts, condition } = vehicle;
   const maneuvers = MANEUVERS.filter((maneuver) => vehicle.maneuvers.includes(maneuver));
+  const items = maneuvers.map((maneuver) => html`<li>${t(`accidents.maneuver.${maneuver}`)}</li>`);
   const facts = [
-    fact(t('report.field.maneuvers'), stack(maneuvers.map((maneuver) => line(t(`accidents.maneuver.${maneuver}`))))),
+    fact(
+      t('report.field.maneuvers'),
+      items.length > 0 &&
+        html`<ul>
+          ${items}
+        </ul>`,
+    ),
     fact(t('report.field.impacts'), impactNames(impacts, t).join(' · ')),
     fact(t('report.field.condition'), condition && t(`accidents.condition.${condition}`)),
   ];

@@ -32,7 +32,6 @@ export function overview(report: Report, occurredAt: SceneTime, today: Day, { t,
     injuries(report, t),
     fact(t('report.reportedBy'), typed(report.myName)),
     fact(t('report.claimNo'), typed(report.claimNo)),
-    fact(t('report.police.reportNo'), typed(report.policeReportNo)),
   ];
   return html`<div class="panel overview">${columns(facts)}</div>
     <p class="label next">${t('report.disclaimer')} ${t('report.preparedOn', { day: format.day(today, 'long') })}</p>`;
