@@ -1,6 +1,6 @@
 import { PRINT_TIMEOUT_MS, printPdf } from '@/src/features/pdf/application/printPdf';
 import { createLocalizer } from '@/src/infrastructure/localization/createLocalizer';
-import { filesUnder } from '@/test/faults/leaks';
+import { fileNames } from '@/test/faults/leaks';
 import { freshPhone } from '@/test/support/testVault';
 
 const DOCUMENT = { nameParts: ['Accident report'], title: 'Accident report', subtitle: 'Today', body: 'Private' };
@@ -42,12 +42,12 @@ test('the file has its name and size, and goes when the preview closes', async (
   const removed = watchRemovals(phone);
   const preview = new AbortController();
   const file = await print(phone, preview);
-  expect(filesUnder(phone.folder)).toEqual([expect.stringMatching(/Scratch\/.+\/Accident-report\.pdf$/)]);
+  expect(fileNames(phone.folder)).toEqual([expect.stringMatching(/Scratch\/.+\/Accident-report\.pdf$/)]);
   expect(file.size).toBe((await phone.device.files.read(file.uri)).length);
 
   preview.abort();
   await removed();
-  expect(filesUnder(phone.folder)).toEqual([]);
+  expect(fileNames(phone.folder)).toEqual([]);
 });
 
 test('one prints at a time; a late file goes at once, and a closed preview is never printed', async () => {
@@ -62,7 +62,7 @@ test('one prints at a time; a late file goes at once, and a closed preview is ne
   held[0]();
   expect(await Promise.all(files)).toEqual([null, null]);
   expect(held).toHaveLength(1);
-  expect(filesUnder(phone.folder)).toEqual([]);
+  expect(fileNames(phone.folder)).toEqual([]);
 });
 
 test('a hung printer times out, its late file is removed, and the next print works', async () => {
@@ -77,12 +77,12 @@ test('a hung printer times out, its late file is removed, and the next print wor
 
   held[0]();
   await removed();
-  expect(filesUnder(phone.folder)).toEqual([]);
+  expect(fileNames(phone.folder)).toEqual([]);
 });
 
 test.each(['makeFolder', 'move', 'info'])('when %s fails, no plaintext is left', async (call) => {
   const phone = freshPhone();
   phone.device.files[call] = () => Promise.reject(new Error('ENOSPC'));
   await expect(print(phone)).rejects.toThrow('ENOSPC');
-  expect(filesUnder(phone.folder)).toEqual([]);
+  expect(fileNames(phone.folder)).toEqual([]);
 });
