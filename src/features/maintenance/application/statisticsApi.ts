@@ -4,7 +4,6 @@ import { reading, vaultApi } from '@/src/infrastructure/store/vaultApi';
 import type { Day } from '@/src/shared/day';
 
 import { ALL_TIME } from '../data/logQueries';
-import { currentMileage } from '../data/mileageRepository';
 import { readMileageTrend } from '../data/odometerRepository';
 import { listFillUps } from '../data/readingRepository';
 import { spendingByMonth, spendingByType } from '../data/spendingRepository';
@@ -21,7 +20,6 @@ interface Scope {
 const twelveMonths = (today: Day) => ({ from: startOfTwelveMonths(today), to: today });
 
 const readOverview = async (sql: Sql, { vehicleId, today }: Scope) => ({
-  mileage: await currentMileage(sql, vehicleId),
   service: await spendingByMonth(sql, 'service', vehicleId, twelveMonths(today)),
   trend: await readMileageTrend(sql, vehicleId, twelveMonths(today)),
 });

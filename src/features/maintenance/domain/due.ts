@@ -36,7 +36,7 @@ const FURTHEST_ESTIMATE_DAYS = 3650;
 const SOON = { days: 30, mi: 500, km: 800 };
 /** So that a short interval is not "due soon" right after the service. */
 const SOON_SHARE = 0.25;
-const DAYS_A_MONTH = 30.44;
+export const DAYS_A_MONTH = 30.44;
 
 function dayOfReaching(odometer: number, { earlier, latest }: Driving): Day | null {
   if (latest.odometer >= odometer) return latest.date;

@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 
-import type { StoredImage } from '@/src/features/images/domain/StoredImage';
+import { imageList } from '@/src/features/images/domain/slots';
 import type { Day } from '@/src/shared/day';
 import { type DistanceUnit, MAX_ODOMETER } from '@/src/shared/distance';
 import { message, optionalText, requiredDay, requiredText } from '@/src/shared/fieldRules';
@@ -57,7 +57,7 @@ export const serviceSchema = (setting: FormSetting, saved: LogEntry | null) =>
     price: readWith(z.object(PRICE_TEXTS), (texts, refuse) => readPrice(texts, setting.decimalSign, refuse)),
     shop: optionalText(),
     notes: optionalText('notes'),
-    receipts: z.array(z.custom<StoredImage>()),
+    receipts: imageList(),
   });
 
 export const serviceTexts = (setting: FormSetting, saved: ServiceWithReceipts | null, serviceType = '') => ({

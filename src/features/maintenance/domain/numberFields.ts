@@ -40,7 +40,7 @@ export const wholeNumber = ({ min, max, unit = '', whenEmpty }: WholeNumberRule)
     if (number === 'empty') return whenEmpty ? refuse(whenEmpty) : null;
     if (typeof number === 'string' || number.negative) return refuse('maintenance.errors.wholeNumber');
     const mark = number.mark.toLowerCase().replace(/^miles?$/, 'mi');
-    if (mark && mark !== unit) return refuse('maintenance.errors.digitsOnly');
+    if (mark && mark !== unit) return refuse('maintenance.errors.wholeNumber');
     // "52000.4" is an odometer with its tenths. "52,00" may have lost a zero.
     const hasTenths = number.whole.length > 3 && number.fraction.length === 1;
     if (number.fraction && !hasTenths) return refuse('maintenance.errors.unclearWholeNumber');

@@ -56,3 +56,10 @@ export function dearestTypes(currency: string, spending: TypeSpending[]): { name
   const count = types.length === NAMED_TYPES + 1 ? types.length : NAMED_TYPES;
   return { named: types.slice(0, count), rest: sumIn(currency, types.slice(count)) };
 }
+
+/** For one mile or kilometer, or for a hundred where one would round to nothing. */
+export function costPerDistance({ minor, currency }: Money, driven: number): { cost: Money; distance: number } | null {
+  if (driven <= 0 || minor <= 0) return null;
+  const distance = minor < driven ? 100 : 1;
+  return { distance, cost: { currency, minor: Math.round((minor * distance) / driven) } };
+}

@@ -9,4 +9,19 @@ declare module '@/src/infrastructure/navigation/routes' {
   }
 }
 
-export const maintenanceScreens = {} satisfies Screens;
+export const maintenanceScreens = {
+  Maintenance: { load: () => require('./screens/MaintenanceScreen').MaintenanceScreen },
+  ReadingForm: {
+    load: () => require('./screens/ReadingFormScreen').ReadingFormScreen,
+    resumeLabel: 'maintenance.reading.name',
+  },
+  ServiceForm: {
+    load: () => require('./screens/ServiceFormScreen').ServiceFormScreen,
+    resumeLabel: 'maintenance.service.name',
+  },
+  ScheduleForm: {
+    load: () => require('./screens/ScheduleFormScreen').ScheduleFormScreen,
+    resumeLabel: 'maintenance.schedule.name',
+  },
+  Statistics: { load: () => require('./screens/StatisticsScreen').StatisticsScreen },
+} satisfies Screens;

@@ -1,1 +1,4 @@
-export const history = {};
+export const history = {
+  entry: 'Service history PDF',
+  about: 'For a buyer, with receipts',
+};

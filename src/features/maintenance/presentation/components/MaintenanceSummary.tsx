@@ -1,0 +1,54 @@
+import { ProblemBanner } from '@/components/ui/ProblemBanner';
+import { Row } from '@/components/ui/Row';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { isActive, type Vehicle } from '@/src/features/vehicles/domain/Vehicle';
+import { useLocalizer } from '@/src/infrastructure/localization/useLocalizer';
+import { useToday } from '@/src/infrastructure/localization/useToday';
+
+import { useMaintenanceSummaryQuery } from '../../application/schedulesApi';
+import { mostPressingFirst, needsAttention } from '../../domain/due';
+import { standingText } from '../dueWording';
+import { useAddRecord } from '../hooks/useAddRecord';
+import { useOpenMaintenance } from '../hooks/useOpenMaintenance';
+import { ENTRY_LOOKS, serviceLook } from '../serviceLook';
+import { DueChip } from './DueChip';
+import { ServiceItem } from './ServiceItem';
+
+/** A section of the vehicle's page: the last service, and what is due or comes next. */
+export function MaintenanceSummary({ vehicle }: { vehicle: Vehicle }) {
+  const localizer = useLocalizer();
+  const { t } = localizer;
+  const today = useToday();
+  const add = useAddRecord(vehicle.id);
+  const open = useOpenMaintenance();
+  const { currentData: summary, error, refetch } = useMaintenanceSummaryQuery(vehicle.id);
+  if (!summary) return <ProblemBanner error={error} action={{ label: t('common.retry'), onPress: refetch }} />;
+
+  const ranked = isActive(vehicle) ? mostPressingFirst(summary.dueServices, today) : [];
+  const shown = ranked.filter((service, index) => index === 0 || needsAttention(service));
+  return (
+    <RowGroup title={t('shell.tabs.maintenance')}>
+      {summary.lastService ? (
+        <ServiceItem as={Row} service={summary.lastService} unit={vehicle.unit} dayLength="medium" />
+      ) : (
+        <Row
+          {...ENTRY_LOOKS.service}
+          title={t('maintenance.service.add')}
+          subtitle={t('maintenance.service.empty.title')}
+          onPress={add.service}
+        />
+      )}
+      {shown.map((service) => (
+        <Row
+          key={service.schedule.id}
+          {...serviceLook(service.schedule.serviceType)}
+          title={service.schedule.serviceType}
+          subtitle={standingText(localizer, service)}
+          trailing={service.standing && <DueChip status={service.standing.status} />}
+          onPress={() => open(vehicle.id, 'schedule')}
+        />
+      ))}
+      <Row icon="history" tone="gray" title={t('maintenance.seeAll')} onPress={() => open(vehicle.id, 'service')} />
+    </RowGroup>
+  );
+}

@@ -1,0 +1,86 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import type { Vehicle } from '@/src/features/vehicles/domain/Vehicle';
+import { useLocalizer } from '@/src/infrastructure/localization/useLocalizer';
+import { useToday } from '@/src/infrastructure/localization/useToday';
+import { useAppNavigation } from '@/src/infrastructure/navigation/useAppNavigation';
+
+import { useMaintenanceOverviewQuery } from '../../application/statisticsApi';
+import { lastTwelveMonths, spentIn, totalsOf } from '../../domain/spending';
+import { BarChart } from '../charts/BarChart';
+import { MileageChart } from '../charts/MileageChart';
+import { dotted, spoken } from '../wording';
+import { Figure } from './Figure';
+
+/** The last twelve months at a glance, which leads to the statistics. Draws nothing until there is something to chart. */
+export function OverviewCard({ vehicle, section }: { vehicle: Vehicle; section: 'service' | 'mileage' }) {
+  const { t, format } = useLocalizer();
+  const today = useToday();
+  const { currentData: overview } = useMaintenanceOverviewQuery({ vehicleId: vehicle.id, today });
+  if (!overview) return null;
+
+  if (section === 'mileage') {
+    const { driven, points } = overview.trend;
+    if (points.length < 2) return null;
+    return (
+      <Teaser
+        vehicleId={vehicle.id}
+        label={t('maintenance.statistics.driven.twelveMonths')}
+        value={format.distance(driven, vehicle.unit)}
+      >
+        <MileageChart points={points} height={CHART_HEIGHT} />
+      </Teaser>
+    );
+  }
+
+  const totals = totalsOf(overview.service);
+  const currency = totals[0]?.currency;
+  if (!currency) return null;
+  const bars = lastTwelveMonths(today).map((month) => ({
+    key: month,
+    label: format.month(month, 'narrow'),
+    parts: [spentIn(month, currency, overview.service).minor],
+  }));
+  return (
+    <Teaser
+      vehicleId={vehicle.id}
+      label={t('maintenance.statistics.spentOnService')}
+      value={dotted(...totals.map(format.money))}
+    >
+      <BarChart bars={bars} colors={['accent']} height={CHART_HEIGHT} />
+    </Teaser>
+  );
+}
+
+const CHART_HEIGHT = 64;
+
+interface TeaserProps {
+  vehicleId: string;
+  label: string;
+  value: string;
+  children: ReactNode;
+}
+
+function Teaser({ vehicleId, label, value, children }: TeaserProps) {
+  const { t } = useLocalizer();
+  const navigation = useAppNavigation();
+  return (
+    <Card
+      label={spoken(label, value, t('maintenance.statistics.title'))}
+      onPress={() => navigation.navigate('Statistics', { vehicleId })}
+    >
+      <View style={styles.head}>
+        <View style={styles.figure}>
+          <Figure label={label} value={value} />
+        </View>
+        <Icon name="chevron-right" size={20} color="secondary" />
+      </View>
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ head: { flexDirection: 'row', alignItems: 'center' }, figure: { flex: 1 } });

@@ -1,0 +1,82 @@
+import { useState } from 'react';
+
+import { AppText } from '@/components/ui/AppText';
+import { BarHeader } from '@/components/ui/BarHeader';
+import { ChoiceChips } from '@/components/ui/ChoiceChips';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { QueryView } from '@/components/ui/QueryView';
+import { Screen } from '@/components/ui/Screen';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { useLocalizer } from '@/src/infrastructure/localization/useLocalizer';
+import { useToday } from '@/src/infrastructure/localization/useToday';
+import type { ScreenProps } from '@/src/infrastructure/navigation/routes';
+import type { Day } from '@/src/shared/day';
+
+import { type Span, type Statistics, useStatisticsQuery } from '../../application/statisticsApi';
+import { totalsOf } from '../../domain/spending';
+import { MileageCard } from '../charts/MileageCard';
+import { RunningCosts } from '../charts/RunningCosts';
+import { SpendingCard } from '../charts/SpendingCard';
+import { TypesCard } from '../charts/TypesCard';
+
+const SPANS: Span[] = ['twelveMonths', 'allTime'];
+
+export function StatisticsScreen({ route }: ScreenProps<'Statistics'>) {
+  const { t } = useLocalizer();
+  const today = useToday();
+  const [span, setSpan] = useState<Span>('twelveMonths');
+  const query = useStatisticsQuery({ ...route.params, today, span });
+  return (
+    <Screen header={<BarHeader title={t('maintenance.statistics.title')} />}>
+      <SegmentedControl<Span>
+        label={t('maintenance.statistics.spans.label')}
+        options={SPANS.map((value) => ({ value, label: t(`maintenance.statistics.spans.${value}`) }))}
+        value={span}
+        onChange={setSpan}
+      />
+      <QueryView query={{ ...query, data: query.currentData }}>
+        {(statistics) => <Charts statistics={statistics} today={today} />}
+      </QueryView>
+    </Screen>
+  );
+}
+
+function Charts({ statistics, today }: { statistics: Statistics; today: Day }) {
+  const { t } = useLocalizer();
+  const [chosen, setChosen] = useState('');
+  const totals = totalsOf([...statistics.service, ...statistics.fuel]);
+  const total = totals.find(({ currency }) => currency === chosen) ?? totals[0];
+  const hasTrend = statistics.trend.points.length > 1;
+
+  if (!total && !hasTrend) {
+    return (
+      <EmptyState
+        icon="chart-bar"
+        tone="blue"
+        title={t('maintenance.statistics.empty.title')}
+        message={t('maintenance.statistics.empty.message')}
+      />
+    );
+  }
+  return (
+    <>
+      {total && totals.length > 1 && (
+        <>
+          <ChoiceChips<string>
+            label={t('maintenance.fields.currency')}
+            options={totals.map(({ currency }) => ({ value: currency, label: currency }))}
+            value={total.currency}
+            onChange={setChosen}
+          />
+          <AppText variant="meta" color="secondary">
+            {t('maintenance.statistics.currenciesApart')}
+          </AppText>
+        </>
+      )}
+      {total && <SpendingCard statistics={statistics} currency={total.currency} today={today} />}
+      <RunningCosts statistics={statistics} total={total} />
+      {total && <TypesCard types={statistics.types} currency={total.currency} />}
+      {hasTrend && <MileageCard statistics={statistics} />}
+    </>
+  );
+}
