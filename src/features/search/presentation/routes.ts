@@ -1,3 +1,11 @@
 import type { Screens } from '@/src/infrastructure/navigation/routes';
 
-export const searchScreens = {} satisfies Screens;
+declare module '@/src/infrastructure/navigation/routes' {
+  interface StackRoutes {
+    Search: undefined;
+  }
+}
+
+export const searchScreens = {
+  Search: { load: () => require('./screens/SearchScreen').SearchScreen },
+} satisfies Screens;

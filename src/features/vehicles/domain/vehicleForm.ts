@@ -1,5 +1,6 @@
 import * as z from 'zod/mini';
 
+import { cleanVin } from '@/src/features/scanning/domain/vin';
 import type { Day } from '@/src/shared/day';
 import { DISTANCE_UNITS, type DistanceUnit } from '@/src/shared/distance';
 import { message, optionalText, requiredText } from '@/src/shared/fieldRules';
@@ -28,7 +29,7 @@ export const vehicleSchema = (today: Day) =>
     make: optionalText(),
     model: optionalText(),
     year: modelYear(today),
-    vin: optionalText().check(z.overwrite((vin) => vin.replace(/[\s-]/g, '').toUpperCase())),
+    vin: optionalText().check(z.overwrite(cleanVin)),
     unit: z.enum(DISTANCE_UNITS),
   });
 

@@ -1,8 +1,10 @@
-import { useWatch, type Control } from 'react-hook-form';
+import { useWatch, type UseFormReturn } from 'react-hook-form';
 
 import { DayField } from '@/components/form/DayField';
 import { FieldRow } from '@/components/form/FieldRow';
 import { TextField } from '@/components/form/TextField';
+import type { ScannedLicense } from '@/src/features/scanning/domain/licenseBarcode';
+import { ScanLicenseButton } from '@/src/features/scanning/presentation/components/ScanLicenseButton';
 import { useLocalizer } from '@/src/infrastructure/localization/useLocalizer';
 
 import type { DocumentInput } from '../../domain/documentForm';
@@ -11,19 +13,32 @@ import { coverGap } from '../../domain/renewals';
 import type { VaultDocument } from '../../domain/VaultDocument';
 import { GapBanner } from './GapBanner';
 
+const SCANNED_FIELDS = ['number', 'issuer', 'issuedOn', 'expiresOn'] as const;
+
 interface DocumentFieldsProps {
-  control: Control<DocumentInput, unknown, DocumentInput>;
+  form: UseFormReturn<DocumentInput>;
   previous?: VaultDocument;
   renewal?: VaultDocument;
 }
 
 /** What is printed on the document, and any gap that its dates leave. */
-export function DocumentFields({ control, previous, renewal }: DocumentFieldsProps) {
+export function DocumentFields({ form, previous, renewal }: DocumentFieldsProps) {
   const { t } = useLocalizer();
+  const { control } = form;
   const [type, startsOn, expiresOn] = useWatch({ control, name: ['type', 'startsOn', 'expiresOn'] });
   const phone = phoneLabel(type);
+
+  function fillIn(license: ScannedLicense) {
+    for (const name of SCANNED_FIELDS) {
+      const value = license[name];
+      if (value) form.setValue(name, value, { shouldDirty: true });
+    }
+    form.clearErrors();
+  }
+
   return (
     <>
+      {type === 'license' && <ScanLicenseButton onConfirm={fillIn} />}
       {type === 'other' && (
         <TextField
           control={control}

@@ -3,6 +3,7 @@ import type { UseFormReturn } from 'react-hook-form';
 import { FieldRow } from '@/components/form/FieldRow';
 import { SegmentedField } from '@/components/form/SegmentedField';
 import { TextField } from '@/components/form/TextField';
+import { VinField } from '@/src/features/scanning/presentation/components/VinField';
 import { useLocalizer } from '@/src/infrastructure/localization/useLocalizer';
 import { DISTANCE_UNITS } from '@/src/shared/distance';
 
@@ -26,7 +27,7 @@ export function VehicleFields({ form }: { form: UseFormReturn<VehicleInput, unkn
         <TextField control={control} name="model" label={t('vehicles.form.model')} keyboard="name" />
       </FieldRow>
       <TextField control={control} name="year" label={t('vehicles.form.year')} keyboard="integer" />
-      <TextField control={control} name="vin" label={t('vehicles.form.vin')} keyboard="code" />
+      <VinField form={form} />
       <SegmentedField
         control={control}
         name="unit"

@@ -7,6 +7,7 @@ import { standingsOn } from '@/src/features/documents/domain/renewals';
 import { ExpiryCard } from '@/src/features/documents/presentation/components/ExpiryCard';
 import { MissingPapers } from '@/src/features/documents/presentation/components/MissingPapers';
 import { ContinueCards } from '@/src/features/lock/presentation/components/ContinueCards';
+import { PinningTip } from '@/src/features/traffic-stop/presentation/components/PinningTip';
 import { useLocalizer } from '@/src/infrastructure/localization/useLocalizer';
 import { useToday } from '@/src/infrastructure/localization/useToday';
 import { spacing } from '@/src/infrastructure/theme/tokens';
@@ -41,6 +42,7 @@ export function VehicleList({ vehicles, documents }: Garage) {
       ListFooterComponent={
         <>
           {only && <MissingPapers papers={neededPapers(standings, only.id)} />}
+          {documents.length > 0 && <PinningTip />}
           <ArchivedVehicles vehicles={vehicles.filter((vehicle) => !isActive(vehicle))} />
         </>
       }

@@ -1,5 +1,6 @@
 import { Button } from '@/components/ui/Button';
 import { Fab } from '@/components/ui/Fab';
+import { IconButton } from '@/components/ui/IconButton';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { TitleHeader } from '@/components/ui/TitleHeader';
@@ -26,6 +27,12 @@ export function VaultScreen() {
           title={t('shell.tabs.vault')}
           actions={
             <>
+              <IconButton
+                icon="magnify"
+                color="primary"
+                label={t('search.title')}
+                onPress={() => navigation.navigate('Search')}
+              />
               <Button
                 compact
                 icon="police-badge"

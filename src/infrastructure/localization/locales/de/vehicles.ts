@@ -41,7 +41,6 @@ export const vehicles: Strings['vehicles'] = {
     model: 'Modell',
     year: 'Baujahr',
     yearRange: 'Gib ein Jahr von %{first} bis %{last} ein.',
-    vin: 'Fahrgestellnummer (FIN)',
     unit: 'Einheit des Tachos',
     mi: 'Meilen',
     km: 'Kilometer',

@@ -39,7 +39,6 @@ export const vehicles = {
     model: 'Model',
     year: 'Year',
     yearRange: 'Enter a year from %{first} to %{last}.',
-    vin: 'VIN',
     unit: 'Odometer unit',
     mi: 'Miles',
     km: 'Kilometers',

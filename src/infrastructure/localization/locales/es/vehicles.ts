@@ -41,7 +41,6 @@ export const vehicles: Strings['vehicles'] = {
     model: 'Modelo',
     year: 'Año',
     yearRange: 'Escribe un año entre %{first} y %{last}.',
-    vin: 'Número de serie (VIN)',
     unit: 'Unidad del odómetro',
     mi: 'Millas',
     km: 'Kilómetros',

@@ -41,7 +41,6 @@ export const vehicles: Strings['vehicles'] = {
     model: 'Model',
     year: 'Yıl',
     yearRange: '%{first} ile %{last} arasında bir yıl girin.',
-    vin: 'Şasi numarası (VIN)',
     unit: 'Sayaç birimi',
     mi: 'Mil',
     km: 'Kilometre',
