@@ -1,3 +1,4 @@
+import { ALL_GRANTED } from '@/dev/system/phoneState';
 import type { SystemLinks } from '@/src/infrastructure/device/system';
 
 import { profile } from './profile';
@@ -19,8 +20,7 @@ export const links: SystemLinks = {
     }),
   openAppSettings: () =>
     openOtherApp('App settings', 'A phone opens its settings for Glovekeep here.', {
-      'Allow everything': () =>
-        profile.update({ permissions: { camera: 'granted', location: 'granted', notifications: 'granted' } }),
+      'Allow everything': () => profile.update({ permissions: ALL_GRANTED }),
     }),
   openDialler: (phoneNumber) => openOtherApp('Dialler', `A phone shows ${phoneNumber} here, ready to call.`),
 };

@@ -26,7 +26,7 @@ const showUnsentMail = (subject: string, attachment: string) =>
 export const shareSheet: ShareSheet = {
   async share(uri, { mimeType, title }) {
     const file = await readBlob(uri, mimeType);
-    const message = `${fileNameOf(uri)} (${Math.ceil(file.size / 1000)} kB)`;
+    const message = `${fileNameOf(uri)} (${Math.ceil(file.size / 1000)}\u00a0kB)`;
     await inAnotherApp(async () => {
       const target = await showSheet({ look: 'bottom', title, message, actions: ['Mail', 'Save file', 'Cancel'] });
       if (target === 'Mail') await showUnsentMail(title, message);

@@ -1,3 +1,4 @@
+import { system } from '@/dev/browser/system';
 import { reports } from '@/src/features/accidents/data/tables';
 import { documents } from '@/src/features/documents/data/tables';
 import { setImages } from '@/src/features/images/data/imageRepository';
@@ -40,6 +41,8 @@ async function fillVault(context: VaultContext) {
       await setImages(sql, 'documentId', row.id, images);
     }
   });
+  // Whoever set these reminders has been asked already.
+  system.permissions.set('notifications', 'granted');
 }
 
 /** Fills an empty vault before the app starts. A vault that holds anything is left as it is. */

@@ -25,6 +25,8 @@ export interface PhoneState {
   delivered: StoredNotification[];
 }
 
+export const ALL_GRANTED = { camera: 'granted', location: 'granted', notifications: 'granted' } as const;
+
 export const NEW_PHONE: PhoneState = {
   clockOffset: 0,
   hasScreenLock: true,

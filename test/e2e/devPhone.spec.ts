@@ -18,11 +18,12 @@ test('the sample garage is loaded once, encrypted, and only into its own phone',
 
   await phone.page.goto(`${server.url}/?sample`);
   await phone.unlock();
+  await expect(phone.page.getByText('KT-482', { exact: true })).toHaveCount(1);
   expect(storedImages(phone)).toEqual(images);
 
   await otherPhone.open();
   await otherPhone.unlock();
-  expect(storedImages(otherPhone)).toEqual([]);
+  await expect(otherPhone.page.getByRole('button', { name: 'Add your first vehicle' })).toBeVisible();
 });
 
 test('the control panel sends the app away and resets the phone', async ({ phone, page }) => {
@@ -34,9 +35,10 @@ test('the control panel sends the app away and resets the phone', async ({ phone
 
   await page.getByRole('button', { name: 'Dev panel' }).click();
   await page.getByRole('button', { name: 'Reset' }).click();
-  await phone.answer('Erase');
-  await expect.poll(() => phone.files().length).toBe(0);
+  await Promise.all([page.waitForEvent('load'), phone.answer('Erase')]);
+  expect(phone.files()).toEqual([]);
   await phone.unlock();
+  await expect(page.getByRole('button', { name: 'Add your first vehicle' })).toBeVisible();
 });
 
 test('a request to another origin is refused and reported', async ({ phone, page, server, complaints }) => {

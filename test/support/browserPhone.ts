@@ -4,7 +4,7 @@ import path from 'node:path';
 
 import { expect, type Locator, type Page } from '@playwright/test';
 
-import { type PhoneState, PROFILE_KEY } from '@/dev/system/phoneState';
+import { ALL_GRANTED, type PhoneState, PROFILE_KEY } from '@/dev/system/phoneState';
 
 import { filesUnder } from './filesUnder';
 import { phoneLevers } from './phoneLevers';
@@ -25,18 +25,18 @@ interface OpenOptions extends Partial<Pick<PhoneState, 'hasScreenLock' | 'gps'>>
 export function createBrowserPhone(page: Page, server: PhoneServer) {
   const id = randomUUID();
   const folder = path.join(server.phonesFolder, id);
+  const levers = phoneLevers(page);
   const sheet = page.locator('.system-sheet');
   const button = (name: string | Locator) =>
     typeof name === 'string' ? page.getByRole('button', { name, exact: true }) : name;
   const answer = (action: string) => sheet.locator(button(action)).click();
+  const firstButton = page.locator('#root').getByRole('button').first();
   let photoCount = 0;
 
   const launch = (load: Promise<unknown>) =>
     new Promise<void>((resolve, reject) => {
       page.once('pageerror', reject);
-      load
-        .then(() => page.locator('#root').getByRole('button').first().waitFor({ timeout: 60_000 }))
-        .then(resolve, reject);
+      load.then(() => firstButton.waitFor({ timeout: 60_000 })).then(resolve, reject);
     });
 
   async function fillPicker(field: string | Locator, value: string) {
@@ -46,7 +46,7 @@ export function createBrowserPhone(page: Page, server: PhoneServer) {
   }
 
   return {
-    ...phoneLevers(page),
+    ...levers,
     page,
     folder,
     files: () => filesUnder(folder),
@@ -58,7 +58,7 @@ export function createBrowserPhone(page: Page, server: PhoneServer) {
 
     /** Installs and launches the app, which then waits at its lock screen. */
     async open({ sample, now, ...state }: OpenOptions = {}) {
-      const permissions = { camera: 'granted', location: 'granted', notifications: 'granted', ...state.permissions };
+      const permissions = { ...ALL_GRANTED, ...state.permissions };
       await page.addInitScript(
         ([key, profile, start]) => {
           if (location.protocol !== 'http:' || localStorage.getItem(key)) return;
@@ -74,13 +74,16 @@ export function createBrowserPhone(page: Page, server: PhoneServer) {
       if (snapshot.restoreTo(folder)) return launch(page.goto(server.url));
       await launch(page.goto(`${server.url}/?sample`));
       snapshot.takeFrom(folder);
+      await levers.setPermission('notifications', permissions.notifications);
     },
 
     async unlock() {
-      await button('Unlock').waitFor();
+      await button('Approve').or(button('Unlock')).first().waitFor();
       if (!(await button('Approve').isVisible())) await button('Unlock').click();
+      // Found by place, not by name, so that this works in every language.
+      const lockScreenButton = (await firstButton.elementHandle())!;
       await answer('Approve');
-      await button('Unlock').waitFor({ state: 'hidden' });
+      await lockScreenButton.waitForElementState('hidden');
     },
 
     /** Kills the app and launches it again. */

@@ -81,7 +81,7 @@
 }
 .system-sheet.biometric > * {
   align-self: flex-start;
-  margin-top: 72px;
+  margin-top: 20px;
   pointer-events: auto;
 }
 
