@@ -49,6 +49,7 @@ export const services = sqliteTable(
   (table) => [
     index('services_by_date').on(table.vehicleId, table.date, table.odometer),
     index('services_by_odometer').on(table.vehicleId, table.odometer),
+    index('services_by_day').on(table.date),
   ],
 );
 

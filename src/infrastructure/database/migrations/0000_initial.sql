@@ -172,6 +172,7 @@ CREATE TABLE `services` (
 --> statement-breakpoint
 CREATE INDEX `services_by_date` ON `services` (`vehicle_id`,`date`,`odometer`);--> statement-breakpoint
 CREATE INDEX `services_by_odometer` ON `services` (`vehicle_id`,`odometer`);--> statement-breakpoint
+CREATE INDEX `services_by_day` ON `services` (`date`);--> statement-breakpoint
 CREATE TABLE `settings` (
 	`id` integer PRIMARY KEY NOT NULL,
 	`default_lead_days` integer NOT NULL,

@@ -1,4 +1,4 @@
-import type { ComponentProps } from 'react';
+import type { ReactNode } from 'react';
 
 import { BarHeader } from '@/components/ui/BarHeader';
 import { QueryView } from '@/components/ui/QueryView';
@@ -6,13 +6,19 @@ import { Screen } from '@/components/ui/Screen';
 import type { StringKey } from '@/src/infrastructure/localization/keys';
 import { useLocalizer } from '@/src/infrastructure/localization/useLocalizer';
 
+interface WhenLoadedProps<Data> {
+  title: StringKey;
+  query: { data?: Data; error?: unknown; refetch(): unknown };
+  children(data: Data): ReactNode;
+}
+
 /** A `QueryView` for children that are a whole screen: until they load, there is still a way back. */
-export function WhenLoaded<Data>({ title, ...view }: ComponentProps<typeof QueryView<Data>> & { title: StringKey }) {
+export function WhenLoaded<Data>({ title, query, children }: WhenLoadedProps<Data>) {
   const { t } = useLocalizer();
-  if (view.query.data !== undefined) return view.children(view.query.data);
+  if (query.data !== undefined) return children(query.data);
   return (
     <Screen header={<BarHeader title={t(title)} />}>
-      <QueryView {...view} />
+      <QueryView query={query}>{children}</QueryView>
     </Screen>
   );
 }

@@ -22,8 +22,9 @@ import { useRecordId } from '../hooks/useRecordId';
 
 export function ReadingFormScreen({ route }: ScreenProps<'ReadingForm'>) {
   const { fillUp = false, ...record } = route.params;
+  const query = useReadingFormQuery(record);
   return (
-    <WhenLoaded title="maintenance.reading.name" query={useReadingFormQuery(record)}>
+    <WhenLoaded title="maintenance.reading.name" query={query}>
       {(seed) => <ReadingForm seed={seed} filledUp={fillUp} />}
     </WhenLoaded>
   );

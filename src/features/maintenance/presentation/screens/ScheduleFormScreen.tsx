@@ -29,8 +29,9 @@ import { serviceLook } from '../serviceLook';
 import { dotted, odometerText } from '../wording';
 
 export function ScheduleFormScreen({ route }: ScreenProps<'ScheduleForm'>) {
+  const query = useScheduleFormQuery(route.params);
   return (
-    <WhenLoaded title="maintenance.schedule.name" query={useScheduleFormQuery(route.params)}>
+    <WhenLoaded title="maintenance.schedule.name" query={query}>
       {(seed) => <ScheduleForm {...seed} />}
     </WhenLoaded>
   );

@@ -25,8 +25,9 @@ import { useRecordId } from '../hooks/useRecordId';
 
 export function ServiceFormScreen({ route }: ScreenProps<'ServiceForm'>) {
   const { serviceType, ...record } = route.params;
+  const query = useServiceFormQuery(record);
   return (
-    <WhenLoaded title="maintenance.service.name" query={useServiceFormQuery(record)}>
+    <WhenLoaded title="maintenance.service.name" query={query}>
       {(seed) => <ServiceForm seed={seed} serviceType={serviceType} />}
     </WhenLoaded>
   );
