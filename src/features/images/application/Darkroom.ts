@@ -37,10 +37,10 @@ export function createDarkroom(services: Services, unsaved: Set<string>): Darkro
     originOf,
     async seal(picked) {
       const context = await vaultContext(services);
+      const id = context.device.cipher.randomId();
       let unshrunk: Origin['unshrunk'];
       const image = await sealImage(context, picked, {
         async keepUnshrunk(bytes, size) {
-          const id = context.device.cipher.randomId();
           unsaved.add(id);
           await context.vault.files.write(id, 'full', bytes);
           unshrunk = { id, ...size };

@@ -69,7 +69,7 @@ export function createSlotFiller(services: Services, field: SlotField, unsaved: 
     confirmPdf() {
       const { unconfirmed } = state.get();
       if (unconfirmed) place(unconfirmed.slot, unconfirmed.pdf);
-      state.set({});
+      change({ unconfirmed: undefined });
     },
     /** Drops the problem, or the PDF that waits for confirmation. */
     dismiss: () => state.set({}),
