@@ -94,9 +94,4 @@ test('of ten years of services, only the newest matches are read', async () => {
   const log = Array.from({ length: 3650 }, (_, day) => service(`day ${day}`, { date: plusDays('2016-01-01', day) }));
   await app.vault.write((sql) => addServices(sql, log));
   expect(await find('oil')).toEqual(['day 3649', 'day 3648', 'day 3647']);
-  for (const q of ['oil', 'zzzq', 'skoda oil change']) {
-    const t0 = performance.now();
-    await find(q);
-    process.stdout.write(`${q} ${performance.now() - t0}\n`);
-  } //TMP
 });

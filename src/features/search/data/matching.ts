@@ -14,19 +14,20 @@ export const codes = (...columns: SQLWrapper[]) => replacing(joined(columns), dr
 /** Accents that arrive apart from their letter, as in text from a Mac's files. */
 const LOOSE_ACCENTS = '\u0300\u0301\u0302\u0303\u0306\u0307\u0308\u030a\u030c\u0327';
 
-/** The columns as one text to match. */
-export function searchable(...columns: SQLWrapper[]): SQL {
-  const text = joined(columns);
-  const plain = replacing(text, [...dropping(`’${LOOSE_ACCENTS}`), ['ß', 'ss']]);
-  // Most text is ASCII, and skips those replacements.
-  return replacing(raw`iif(${text} glob '*[^ -~]*', ${plain}, ${text})`, dropping("-'"));
-}
+/** Works out a text once for a row, however often the expression mentions it. */
+const given = (text: SQL, expression: (text: SQL) => SQL | undefined) =>
+  raw`(select ${expression(raw`given`)} from (select ${text} as given))`;
+
+/** The columns as one text to match. Most text is ASCII, and skips the longer list of replacements. */
+export const searchable = (...columns: SQLWrapper[]): SQL =>
+  given(replacing(joined(columns), dropping("-'")), (text) => {
+    const plain = replacing(text, [...dropping(`’${LOOSE_ACCENTS}`), ['ß', 'ss']]);
+    return raw`iif(length(${text}) = octet_length(${text}), ${text}, ${plain})`;
+  });
 
 /** Every word is in the record's own text, or some are and the rest are in its context, as in "civic oil". */
-export function matching(patterns: string[], own: SQL, inContext?: (pattern: string) => SQL) {
-  const inOwn = (pattern: string) => raw`${own} glob ${pattern}`;
-  if (!inContext || patterns.length === 1) return and(...patterns.map(inOwn));
-  // The first test is the cheap one, and given the rest it implies the second.
-  const someInOwn = or(raw`not ${and(...patterns.map(inContext))}`, ...patterns.map(inOwn));
-  return and(...patterns.map((pattern) => or(inContext(pattern), inOwn(pattern))), someInOwn);
-}
+export const matching = (patterns: string[], own: SQL, inContext?: (pattern: string) => SQL): SQL =>
+  given(own, (text) => {
+    const inOwn = (pattern: string) => raw`${text} glob ${pattern}`;
+    return and(...patterns.map((pattern) => or(inContext?.(pattern), inOwn(pattern))), or(...patterns.map(inOwn)));
+  });

@@ -1,19 +1,12 @@
 import { useWatch } from 'react-hook-form';
 
 import { ToggleField } from '@/components/form/ToggleField';
-import { useFormExit } from '@/components/form/useFormExit';
 import { useScreenForm } from '@/components/form/useScreenForm';
-import { BarHeader } from '@/components/ui/BarHeader';
-import { Button } from '@/components/ui/Button';
-import { IconButton } from '@/components/ui/IconButton';
-import { ProblemBanner } from '@/components/ui/ProblemBanner';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { Screen } from '@/components/ui/Screen';
-import { useConfirm } from '@/components/ui/useConfirm';
 import { ImageSlots } from '@/src/features/images/presentation/components/ImageSlots';
-import { useDevice } from '@/src/infrastructure/device/DeviceContext';
+import { useRecordId } from '@/src/features/maintenance/presentation/hooks/useRecordId';
+import { FormScreen } from '@/src/features/vehicles/presentation/components/FormScreen';
 import { useLocalizer } from '@/src/infrastructure/localization/useLocalizer';
-import { useKept } from '@/src/infrastructure/navigation/useRouteMemory';
 
 import type { DocumentFormStart } from '../../application/documentFormStart';
 import { useDeleteDocumentMutation, useStoreDocumentMutation } from '../../application/documentsApi';
@@ -26,60 +19,29 @@ import { TypeField } from './TypeField';
 
 export function DocumentForm({ initial, stored, vehicle, previous, renewal, openTypes }: DocumentFormStart) {
   const { t } = useLocalizer();
-  const { cipher, haptics } = useDevice();
-  const confirm = useConfirm();
   const [storeDocument] = useStoreDocumentMutation();
   const [deleteDocument] = useDeleteDocumentMutation();
-  const id = useKept('id', () => stored?.id ?? cipher.randomId());
+  const id = useRecordId(stored ?? null);
   const form = useScreenForm<DocumentInput, DocumentInput>(documentSchema(previous), initial);
   const { control } = form;
-  const exit = useFormExit(form);
   const type = useWatch({ control, name: 'type' });
   const name = documentTitle({ type, title: initial.title }, t);
+  const title = previous && !stored ? t('documents.renew.title', { document: name }) : name;
 
-  const save = () =>
-    exit.save((values) =>
-      storeDocument({ ...values, id, vehicleId: vehicle?.id ?? null, seriesId: previous?.seriesId }).unwrap(),
-    );
+  const save = (values: DocumentInput) =>
+    storeDocument({ ...values, id, vehicleId: vehicle?.id ?? null, seriesId: previous?.seriesId }).unwrap();
 
-  async function remove() {
-    const agreed = await confirm({
+  const deletion = stored && {
+    label: t('documents.remove.action'),
+    question: {
       title: t('documents.remove.title'),
       message: t(type === 'license' ? 'documents.remove.licenseMessage' : 'documents.remove.message'),
-      confirmLabel: t('common.delete'),
-      destructive: true,
-    });
-    if (!agreed) return;
-    await exit.leaveAfter(async () => {
-      await deleteDocument(id).unwrap();
-      haptics.play('warning');
-    });
-  }
+    },
+    run: () => deleteDocument(id).unwrap(),
+  };
 
   return (
-    <Screen
-      header={
-        <BarHeader
-          title={previous && !stored ? t('documents.renew.title', { document: name }) : name}
-          action={
-            stored && (
-              <IconButton
-                icon="trash-can-outline"
-                color="error"
-                label={t('documents.remove.action')}
-                onPress={remove}
-              />
-            )
-          }
-        />
-      }
-      footer={
-        <>
-          <ProblemBanner error={exit.error} />
-          <Button label={t('common.save')} busy={exit.busy} onPress={save} />
-        </>
-      }
-    >
+    <FormScreen title={title} form={form} onSave={save} deletion={deletion}>
       {stored && <RenewalCard document={stored} renewal={renewal} vehicle={vehicle} />}
       {openTypes && vehicle && <TypeField form={form} types={openTypes} vehicle={vehicle} />}
       <ImageSlots
@@ -88,7 +50,7 @@ export function DocumentForm({ initial, stored, vehicle, previous, renewal, open
         label={t('documents.form.images')}
         {...(type === 'license' ? { sides: true } : { max: MAX_DOCUMENT_IMAGES, allowsPdf: true })}
       />
-      <DocumentFields control={control} previous={previous} renewal={renewal} />
+      <DocumentFields form={form} previous={previous} renewal={renewal} />
       {!isCoreType(type) && (
         <RowGroup>
           <ToggleField
@@ -101,6 +63,6 @@ export function DocumentForm({ initial, stored, vehicle, previous, renewal, open
           />
         </RowGroup>
       )}
-    </Screen>
+    </FormScreen>
   );
 }

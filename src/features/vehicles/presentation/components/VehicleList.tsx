@@ -7,6 +7,7 @@ import { standingsOn } from '@/src/features/documents/domain/renewals';
 import { ExpiryCard } from '@/src/features/documents/presentation/components/ExpiryCard';
 import { MissingPapers } from '@/src/features/documents/presentation/components/MissingPapers';
 import { ContinueCards } from '@/src/features/lock/presentation/components/ContinueCards';
+import { ServiceDueCard } from '@/src/features/maintenance/presentation/components/ServiceDueCard';
 import { PinningTip } from '@/src/features/traffic-stop/presentation/components/PinningTip';
 import { useLocalizer } from '@/src/infrastructure/localization/useLocalizer';
 import { useToday } from '@/src/infrastructure/localization/useToday';
@@ -35,6 +36,7 @@ export function VehicleList({ vehicles, documents }: Garage) {
         <>
           <ContinueCards />
           <ExpiryCard standings={standings} vehicles={active} />
+          <ServiceDueCard />
           <SectionHeading title={t('vehicles.yours')} />
         </>
       }

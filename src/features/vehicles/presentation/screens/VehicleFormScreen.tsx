@@ -1,20 +1,15 @@
-import { BarHeader } from '@/components/ui/BarHeader';
-import { QueryView } from '@/components/ui/QueryView';
-import { Screen } from '@/components/ui/Screen';
-import { useLocalizer } from '@/src/infrastructure/localization/useLocalizer';
+import { WhenLoaded } from '@/src/features/maintenance/presentation/components/WhenLoaded';
 import type { ScreenProps } from '@/src/infrastructure/navigation/routes';
 
 import { useVehicleFormStartQuery } from '../../application/vehicleFormApi';
 import { VehicleForm } from '../components/VehicleForm';
 
 export function VehicleFormScreen({ route }: ScreenProps<'VehicleForm'>) {
-  const { t } = useLocalizer();
   const query = useVehicleFormStartQuery(route.params);
-  const title = t(route.params.vehicleId ? 'vehicles.edit' : 'vehicles.form.newTitle');
-  if (query.data) return <VehicleForm title={title} {...query.data} />;
+  const title = route.params.vehicleId ? 'vehicles.edit' : 'vehicles.form.newTitle';
   return (
-    <Screen header={<BarHeader title={title} />}>
-      <QueryView query={query}>{() => null}</QueryView>
-    </Screen>
+    <WhenLoaded title={title} query={query}>
+      {(start) => <VehicleForm title={title} {...start} />}
+    </WhenLoaded>
   );
 }

@@ -58,4 +58,8 @@ export const vehicles: Strings['vehicles'] = {
     message:
       'Seine Dokumente, Bilder, Wartungen und Erinnerungen werden endgültig gelöscht. Dein Führerschein und deine Unfallberichte bleiben.',
   },
+  historyPdf: {
+    title: 'Wartungsverlauf als PDF',
+    hint: 'Ein Nachweis für Käufer',
+  },
 };

@@ -56,4 +56,8 @@ export const vehicles = {
     message:
       'Its documents, images, service history and reminders are deleted for good. Your license and accident reports stay.',
   },
+  historyPdf: {
+    title: 'Service history PDF',
+    hint: 'A record for the buyer',
+  },
 };

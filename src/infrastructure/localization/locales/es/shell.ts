@@ -10,6 +10,15 @@ export const shell: Strings['shell'] = {
   quickActions: {
     title: '¿Qué necesitas?',
     trafficStop: 'Control',
+    trafficStopHint: 'Muestra tus papeles, solo lectura',
+    report: 'Registrar un accidente',
+    reportHint: 'Cinco pasos guiados',
+    documentHint: 'Cámara, galería o archivo',
+    vehicleHint: 'Para su registro y su seguro',
+    mileage: 'Anotar el odómetro',
+    mileageHint: 'La lectura de hoy',
+    lastMileage: 'Última lectura: %{distance}',
+    needsVehicle: 'Primero agrega un vehículo',
   },
   discard: {
     title: '¿Descartar los cambios?',

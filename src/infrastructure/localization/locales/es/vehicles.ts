@@ -58,4 +58,8 @@ export const vehicles: Strings['vehicles'] = {
     message:
       'Sus documentos, imágenes, historial de servicio y recordatorios se eliminan para siempre. Tu licencia y tus informes de accidente se conservan.',
   },
+  historyPdf: {
+    title: 'Historial de servicio en PDF',
+    hint: 'Un registro para quien lo compre',
+  },
 };

@@ -58,4 +58,8 @@ export const vehicles: Strings['vehicles'] = {
     message:
       'Belgeleri, görselleri, bakım geçmişi ve hatırlatıcıları kalıcı olarak silinir. Ehliyetiniz ve kaza raporlarınız kalır.',
   },
+  historyPdf: {
+    title: 'Bakım geçmişi PDF’i',
+    hint: 'Alıcı için bir döküm',
+  },
 };
