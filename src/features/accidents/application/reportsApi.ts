@@ -1,17 +1,25 @@
-import { reading, vaultApi, writing } from '@/src/infrastructure/store/vaultApi';
+import { reading, running, vaultApi, writing } from '@/src/infrastructure/store/vaultApi';
 
-import { deleteReport, readReport } from '../data/reportRepository';
+import { deleteReport, listReports, readReport } from '../data/reportRepository';
 import { markReady, markShared, setInsurerReminder, undoShared, type InsurerReminder } from '../data/statusRepository';
-import type { Report } from '../domain/Report';
+import type { OwnPapers } from '../domain/ownCopy';
+import type { Report, ReportSummary } from '../domain/Report';
+import { readOwnPapers, startReport } from './startReport';
 
 export const reportsApi = vaultApi.injectEndpoints({
   endpoints: (build) => ({
+    reports: build.query<ReportSummary[], void>({ queryFn: reading(listReports), providesTags: ['Reports'] }),
     // Not kept, so that a screen never opens on a copy from before the last edit.
     report: build.query<Report, string>({
       queryFn: reading(readReport),
       providesTags: ['Reports'],
       keepUnusedDataFor: 0,
     }),
+    ownPapers: build.query<OwnPapers, void>({
+      queryFn: reading(readOwnPapers),
+      providesTags: ['Vehicles', 'Documents'],
+    }),
+    startReport: build.mutation<string, void>({ queryFn: running(startReport), invalidatesTags: ['Reports'] }),
     deleteReport: build.mutation<void, string>({ queryFn: writing(deleteReport), invalidatesTags: ['Reports'] }),
     markReady: build.mutation<void, string>({ queryFn: writing(markReady), invalidatesTags: ['Reports'] }),
     markShared: build.mutation<void, string>({ queryFn: writing(markShared), invalidatesTags: ['Reports'] }),
@@ -24,7 +32,10 @@ export const reportsApi = vaultApi.injectEndpoints({
 });
 
 export const {
+  useReportsQuery,
   useReportQuery,
+  useOwnPapersQuery,
+  useStartReportMutation,
   useDeleteReportMutation,
   useMarkReadyMutation,
   useMarkSharedMutation,

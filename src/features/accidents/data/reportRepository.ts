@@ -1,18 +1,31 @@
-import { asc, eq } from 'drizzle-orm/sql/expressions';
+import { asc, desc, eq } from 'drizzle-orm/sql/expressions';
+import { sql as raw } from 'drizzle-orm/sql/sql';
 
 import { emptySketch } from '@/src/features/diagrams/domain/Sketch';
-import { listImages } from '@/src/features/images/data/imageRepository';
 import type { Sql } from '@/src/infrastructure/database/Database';
 import { found } from '@/src/shared/problem';
 
 import { fieldsOf } from '../domain/fieldsOf';
 import { PARTY_KINDS, partySchema, type PartyList } from '../domain/Party';
-import type { Report, ReportDetails, ReportPhoto } from '../domain/Report';
+import type { Report, ReportDetails, ReportSummary } from '../domain/Report';
+import { listPhotos } from './photoRepository';
 import { parties, reports, sketches } from './tables';
 
-export async function listPhotos(sql: Sql, reportId: string): Promise<ReportPhoto[]> {
-  const rows = await listImages(sql, 'reportId', reportId);
-  return rows.map((row) => ({ ...row, category: row.category ?? 'scene' }));
+const SUMMARY = {
+  id: reports.id,
+  status: reports.status,
+  currentStep: reports.currentStep,
+  occurredAt: reports.occurredAt,
+  address: reports.address,
+};
+
+/** The latest accident first. */
+export function listReports(sql: Sql): Promise<ReportSummary[]> {
+  const instant = raw`julianday(coalesce(${reports.occurredAt}, ${reports.createdAt}))`;
+  return sql
+    .select(SUMMARY)
+    .from(reports)
+    .orderBy(desc(instant), desc(raw`rowid`));
 }
 
 export async function readReport(sql: Sql, id: string): Promise<Report> {

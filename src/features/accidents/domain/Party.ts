@@ -78,3 +78,5 @@ export function isBlank(value: unknown): boolean {
 /** Wholly empty people stay in the draft, and are left out of counts and the PDF. */
 export const isBlankParty = ({ id, leftScene, ...answers }: Party): boolean =>
   !leftScene && Object.values(answers).every(isBlank);
+
+export const countPeople = (people: Party[]) => people.filter((person) => !isBlankParty(person)).length;

@@ -80,7 +80,7 @@ export const contentSchema = z.extend(detailsSchema, {
 export type ReportDetails = z.infer<typeof detailsSchema>;
 export type ReportContent = z.infer<typeof contentSchema>;
 export type PhotoLabel = z.infer<typeof photoLabelSchema>;
-export type ReportPhoto = StoredImage & PhotoLabel;
+export type ReportPhoto = StoredImage & PhotoLabel & { position: number };
 
 export interface Report extends ReportContent {
   id: string;
@@ -94,3 +94,5 @@ export interface Report extends ReportContent {
   insurerReminderOn: Day | null;
   photos: ReportPhoto[];
 }
+
+export type ReportSummary = Pick<Report, 'id' | 'status' | 'currentStep' | 'occurredAt' | 'address'>;

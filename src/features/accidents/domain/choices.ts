@@ -40,3 +40,9 @@ export type Maneuver = (typeof MANEUVERS)[number];
 export type Shot = (typeof SHOTS)[number];
 export type ReportStatus = (typeof STATUSES)[number];
 export type Step = (typeof STEPS)[number];
+
+export const categoryOf = (shot: Shot | null): (typeof PHOTO_CATEGORIES)[number] =>
+  shot === 'myDamage' || shot === 'theirDamage' ? 'damage' : 'scene';
+
+/** Counted from 0. */
+export const stepAt = (index: number): Step => STEPS[index] ?? 'scene';

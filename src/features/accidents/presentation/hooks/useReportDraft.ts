@@ -1,0 +1,20 @@
+import { useEffect } from 'react';
+
+import { useScreenForm } from '@/components/form/useScreenForm';
+import { useKept } from '@/src/infrastructure/navigation/useRouteMemory';
+import { useServices } from '@/src/infrastructure/vault/ServicesContext';
+
+import { createReportDraft, type ReportDraft } from '../../application/ReportDraft';
+import { fieldsOf } from '../../domain/fieldsOf';
+import { contentSchema, type Report } from '../../domain/Report';
+import { useRefreshReports } from './useRefreshReports';
+
+export function useReportDraft(report: Report): ReportDraft {
+  const services = useServices();
+  const refreshReports = useRefreshReports();
+  const form = useScreenForm(contentSchema, fieldsOf(contentSchema, report));
+  // Other screens read the report again when the wizard closes, not on each keystroke.
+  const draft = useKept('draft', () => createReportDraft(services, report, form), refreshReports);
+  useEffect(() => draft.adoptPhotos(report.photos), [draft, report.photos]);
+  return draft;
+}
