@@ -23,7 +23,7 @@ export interface Darkroom {
 }
 
 /** Makes one form's pictures, and notes the id of every file that it writes in `unsaved`. */
-export function createDarkroom(services: Services, unsaved: Set<string>): Darkroom {
+export function createDarkroom(services: Services, unsaved: Set<string>, printCopy?: boolean): Darkroom {
   const origins = new Map<string, Origin>();
   const originOf = (image: StoredImage): Origin => origins.get(image.id) ?? { untouched: image, tidying: UNTOUCHED };
 
@@ -40,6 +40,7 @@ export function createDarkroom(services: Services, unsaved: Set<string>): Darkro
       const id = context.device.cipher.randomId();
       let unshrunk: Origin['unshrunk'];
       const image = await sealImage(context, picked, {
+        printCopy,
         async keepUnshrunk(bytes, size) {
           unsaved.add(id);
           await context.vault.files.write(id, 'full', bytes);
@@ -55,7 +56,8 @@ export function createDarkroom(services: Services, unsaved: Set<string>): Darkro
       const source = { ...origin.untouched, ...origin.unshrunk };
       const { uri, remove } = await makePlainCopy(context, source);
       const edits = (decoded: Size) => editsFor(decoded, tidying);
-      return note(await sealImage(context, { ...source, uri }, { edits }).finally(remove), { ...origin, tidying });
+      const tidied = await sealImage(context, { ...source, uri }, { edits, printCopy }).finally(remove);
+      return note(tidied, { ...origin, tidying });
     },
   };
 }

@@ -14,6 +14,8 @@ export type SlotSource = PhotoSource | 'pdf';
 
 export interface SlotField {
   max: number;
+  /** Its pictures also get a small copy for PDFs. */
+  printCopy?: boolean;
   get(): SlotImage[];
   set(images: SlotImage[]): void;
 }
@@ -28,7 +30,7 @@ export interface FillerState {
 /** Fills one field's slots. It needs no screen, so a photo taken while the app locks still arrives. */
 export function createSlotFiller(services: Services, field: SlotField, unsaved: Set<string>) {
   const { device } = services;
-  const darkroom = createDarkroom(services, unsaved);
+  const darkroom = createDarkroom(services, unsaved, field.printCopy);
   const state = createObservable<FillerState>({});
   const change = (changes: FillerState) => state.set({ ...state.get(), ...changes });
   const report = (error: unknown) => change({ problem: toProblem(error) });

@@ -29,15 +29,17 @@ interface ImageSlotsProps<Values extends FieldValues, Output> {
   /** One slot for the front and one for the back. */
   sides?: boolean;
   allowsPdf?: boolean;
+  /** For pictures that are printed in a PDF. */
+  printCopy?: boolean;
 }
 
 export function ImageSlots<Values extends FieldValues, Output>(props: ImageSlotsProps<Values, Output>) {
-  const { form, name, label, sides, allowsPdf } = props;
+  const { form, name, label, sides, allowsPdf, printCopy } = props;
   const max = props.max ?? SIDES.length;
   const { t } = useLocalizer();
   const { links } = useDevice();
   const { value: images, error } = useField<SlotImage[], Values, Output>(form.control, name);
-  const filler = useSlotFiller(form, name, max);
+  const filler = useSlotFiller(form, name, { max, printCopy });
   const { progress, problem, unconfirmed } = useSyncExternalStore(filler.state.subscribe, filler.state.get);
   const [open, setOpen] = useState<{ task: SlotTask; slot: Slot }>();
   const image = open?.slot.image;

@@ -10,12 +10,13 @@ import { useUnsavedImages } from './useUnsavedImages';
 export function useSlotFiller<Values extends FieldValues, Output>(
   { getValues, setValue, getFieldState, trigger }: UseFormReturn<Values, unknown, Output>,
   name: FieldPath<Values>,
-  max: number,
+  { max, printCopy }: Pick<SlotField, 'max' | 'printCopy'>,
 ): SlotFiller {
   const services = useServices();
   const unsaved = useUnsavedImages();
   const field: SlotField = {
     max,
+    printCopy,
     get: () => getValues(name),
     set(images) {
       setValue(name, images as FieldPathValue<Values, typeof name>, { shouldDirty: true });
