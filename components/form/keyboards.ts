@@ -13,6 +13,7 @@ export const keyboards = {
   name: { ...verbatim, autoCapitalize: 'words' },
   /** Plates, VINs, license and policy numbers, recovery codes. */
   code: { ...unlearned, autoCapitalize: 'characters' },
+  passphrase: verbatim,
   phone: { ...verbatim, inputMode: 'tel' },
   email: { ...verbatim, inputMode: 'email' },
   integer: { ...verbatim, inputMode: 'numeric' },

@@ -6,6 +6,8 @@ const PRINTER_FOLDER = 'Print';
 const SCRATCH = 'Scratch';
 const OUTBOX = 'Outbox';
 
+const STAGING = 'Staging';
+
 /** The app that a file was shared with can read it long after the share sheet closed. */
 const OUTBOX_LIFETIME_MS = 24 * 60 * 60 * 1000;
 
@@ -29,6 +31,9 @@ async function removeAll(device: Device, uris: string[]): Promise<void> {
 
 /** A new folder for a decrypted or half-made file. Remove it when done; locking and launching do so too. */
 export const makeScratchFolder = (device: Device) => makeFolderIn(device, SCRATCH);
+
+/** A new folder for an encrypted file that must outlast a lock. Launching removes it. */
+export const makeStagingFolder = (device: Device) => makeFolderIn(device, STAGING);
 
 /** Hands a copy of the file, under the same name, to the share sheet. The copy is removed once a day old. */
 export async function shareCopy(
@@ -69,6 +74,7 @@ export async function removeLeftovers(device: Device, keep: string[] = []): Prom
       picked.flat().filter((uri) => !isKept(uri)),
     ),
     removeDecryptedCopies(device),
+    device.files.remove(cacheFolder(device, STAGING)),
     device.imageEditor.clearCaches(),
   ]);
 }
