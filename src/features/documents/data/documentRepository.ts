@@ -1,7 +1,7 @@
 import { eq, isNull, or } from 'drizzle-orm/sql/expressions';
 
+import { reminderSetOn } from '@/src/features/reminders/domain/alertDays';
 import type { Sql } from '@/src/infrastructure/database/Database';
-import { dayOf } from '@/src/shared/day';
 import { found } from '@/src/shared/problem';
 
 import { isCoreType, type DocumentDetails, type VaultDocument } from '../domain/VaultDocument';
@@ -28,15 +28,11 @@ const findDocument = (sql: Sql, id: string) => sql.select().from(documents).wher
 
 export const getDocument = async (sql: Sql, id: string): Promise<VaultDocument> => found(await findDocument(sql, id));
 
-const REMINDER_INPUTS = ['expiresOn', 'remindEnabled', 'remindLeadDays'] as const;
-
 export async function saveDocument(sql: Sql, { id, vehicleId, seriesId, ...details }: DocumentDraft, now: Date) {
   const stored = await findDocument(sql, id);
   const updatedAt = now.toISOString();
+  const remindSetOn = reminderSetOn(details, stored, now);
   if (stored) {
-    const changed = { ...stored, ...details };
-    // Other edits must not bring back an alert that has already come.
-    const remindSetOn = REMINDER_INPUTS.some((name) => changed[name] !== stored[name]) ? dayOf(now) : undefined;
     await sql
       .update(documents)
       .set({ ...details, remindSetOn, updatedAt })
@@ -50,7 +46,7 @@ export async function saveDocument(sql: Sql, { id, vehicleId, seriesId, ...detai
     vehicleId: owner,
     // One fixed series for each needed paper, so that a second one can only ever follow the first.
     seriesId: seriesId ?? (isCoreType(details.type) ? `${details.type}-${owner ?? 'driver'}` : id),
-    remindSetOn: dayOf(now),
+    remindSetOn,
     createdAt: updatedAt,
     updatedAt,
   });

@@ -3,6 +3,7 @@ import { useState } from 'react';
 
 import { Sheet } from '@/components/ui/Sheet';
 import { SheetOption } from '@/components/ui/SheetOption';
+import { useStartReport } from '@/src/features/accidents/presentation/hooks/useStartReport';
 import { AddDocumentSheet } from '@/src/features/documents/presentation/components/AddDocumentSheet';
 import { useCurrentMileageQuery } from '@/src/features/maintenance/application/mileageApi';
 import { useGarageQuery } from '@/src/features/vehicles/application/vehiclesApi';
@@ -17,6 +18,7 @@ type Step =
 export function QuickActionsSheet({ onClose }: { onClose(): void }) {
   const { t, format } = useLocalizer();
   const navigation = useAppNavigation();
+  const startReport = useStartReport();
   const [step, setStep] = useState<Step>({ asks: 'action' });
   const garage = useGarageQuery().data;
   const vehicles = garage?.vehicles.filter(isActive) ?? [];
@@ -73,6 +75,13 @@ export function QuickActionsSheet({ onClose }: { onClose(): void }) {
         title={t('shell.quickActions.trafficStop')}
         subtitle={t('shell.quickActions.trafficStopHint')}
         onPress={startStop}
+      />
+      <SheetOption
+        icon="car-emergency"
+        tone="red"
+        title={t('shell.quickActions.report')}
+        subtitle={t('shell.quickActions.reportHint')}
+        onPress={() => startReport().then(onClose)}
       />
       <SheetOption
         icon="file-plus"

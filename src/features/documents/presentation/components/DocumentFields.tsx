@@ -33,7 +33,6 @@ export function DocumentFields({ form, previous, renewal }: DocumentFieldsProps)
       const value = license[name];
       if (value) form.setValue(name, value, { shouldDirty: true });
     }
-    form.clearErrors();
   }
 
   return (

@@ -1,11 +1,13 @@
+import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 
+import { FormScreen } from '@/components/form/FormScreen';
 import { ToggleField } from '@/components/form/ToggleField';
+import { useRecordId } from '@/components/form/useRecordId';
 import { useScreenForm } from '@/components/form/useScreenForm';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { ImageSlots } from '@/src/features/images/presentation/components/ImageSlots';
-import { useRecordId } from '@/src/features/maintenance/presentation/hooks/useRecordId';
-import { FormScreen } from '@/src/features/vehicles/presentation/components/FormScreen';
+import { ReminderCard } from '@/src/features/reminders/presentation/components/ReminderCard';
 import { useLocalizer } from '@/src/infrastructure/localization/useLocalizer';
 
 import type { DocumentFormStart } from '../../application/documentFormStart';
@@ -14,6 +16,7 @@ import { documentSchema, MAX_DOCUMENT_IMAGES, type DocumentInput } from '../../d
 import { documentTitle } from '../../domain/labels';
 import { isCoreType } from '../../domain/VaultDocument';
 import { DocumentFields } from './DocumentFields';
+import { DocumentHeading } from './DocumentHeading';
 import { RenewalCard } from './RenewalCard';
 import { TypeField } from './TypeField';
 
@@ -21,12 +24,18 @@ export function DocumentForm({ initial, stored, vehicle, previous, renewal, open
   const { t } = useLocalizer();
   const [storeDocument] = useStoreDocumentMutation();
   const [deleteDocument] = useDeleteDocumentMutation();
-  const id = useRecordId(stored ?? null);
+  const id = useRecordId(stored);
   const form = useScreenForm<DocumentInput, DocumentInput>(documentSchema(previous), initial);
   const { control } = form;
   const type = useWatch({ control, name: 'type' });
   const name = documentTitle({ type, title: initial.title }, t);
   const title = previous && !stored ? t('documents.renew.title', { document: name }) : name;
+
+  // Most rules span two fields, so a change to any field can settle another's error.
+  useEffect(
+    () => form.subscribe({ formState: { values: true }, callback: ({ isSubmitted }) => isSubmitted && form.trigger() }),
+    [form],
+  );
 
   const save = (values: DocumentInput) =>
     storeDocument({ ...values, id, vehicleId: vehicle?.id ?? null, seriesId: previous?.seriesId }).unwrap();
@@ -43,6 +52,7 @@ export function DocumentForm({ initial, stored, vehicle, previous, renewal, open
   return (
     <FormScreen title={title} form={form} onSave={save} deletion={deletion}>
       {stored && <RenewalCard document={stored} renewal={renewal} vehicle={vehicle} />}
+      {!stored && previous && <DocumentHeading type={type} vehicle={vehicle} title={t('documents.renew.intro')} />}
       {openTypes && vehicle && <TypeField form={form} types={openTypes} vehicle={vehicle} />}
       <ImageSlots
         form={form}
@@ -51,6 +61,7 @@ export function DocumentForm({ initial, stored, vehicle, previous, renewal, open
         {...(type === 'license' ? { sides: true } : { max: MAX_DOCUMENT_IMAGES, allowsPdf: true })}
       />
       <DocumentFields form={form} previous={previous} renewal={renewal} />
+      <ReminderCard control={control} stored={stored} renewal={renewal} vehicle={vehicle} />
       {!isCoreType(type) && (
         <RowGroup>
           <ToggleField

@@ -1,13 +1,12 @@
 import { Button } from '@/components/ui/Button';
-import { ListCard } from '@/components/ui/ListCard';
-import { vehicleTitle, type Vehicle } from '@/src/features/vehicles/domain/Vehicle';
+import type { Vehicle } from '@/src/features/vehicles/domain/Vehicle';
 import { useLocalizer } from '@/src/infrastructure/localization/useLocalizer';
 import { useToday } from '@/src/infrastructure/localization/useToday';
 import { useAppNavigation } from '@/src/infrastructure/navigation/useAppNavigation';
 
 import type { VaultDocument } from '../../domain/VaultDocument';
-import { DOCUMENT_LOOKS } from '../documentLook';
 import { validityLine } from '../expiryWords';
+import { DocumentHeading } from './DocumentHeading';
 
 interface RenewalCardProps {
   document: VaultDocument;
@@ -22,11 +21,10 @@ export function RenewalCard({ document, renewal, vehicle }: RenewalCardProps) {
   const today = useToday();
   const navigation = useAppNavigation();
   return (
-    <ListCard
-      {...DOCUMENT_LOOKS[document.type]}
-      tileSize={40}
+    <DocumentHeading
+      type={document.type}
+      vehicle={vehicle}
       title={renewal ? t('documents.renew.renewed') : validityLine(document, today, localizer)}
-      subtitle={vehicle ? vehicleTitle(vehicle) : t('documents.everyVehicle')}
       trailing={
         <Button
           compact

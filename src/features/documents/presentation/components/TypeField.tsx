@@ -1,17 +1,17 @@
 import { useState } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 
-import { ListCard } from '@/components/ui/ListCard';
 import { Icon } from '@/components/ui/Icon';
 import { Sheet } from '@/components/ui/Sheet';
 import { SheetOption } from '@/components/ui/SheetOption';
-import { vehicleTitle, type Vehicle } from '@/src/features/vehicles/domain/Vehicle';
+import type { Vehicle } from '@/src/features/vehicles/domain/Vehicle';
 import { useLocalizer } from '@/src/infrastructure/localization/useLocalizer';
 
 import { fieldsDroppedBy, type DocumentInput } from '../../domain/documentForm';
 import { typeLabel } from '../../domain/labels';
 import type { DocumentType } from '../../domain/VaultDocument';
 import { DOCUMENT_LOOKS } from '../documentLook';
+import { DocumentHeading } from './DocumentHeading';
 
 interface TypeFieldProps {
   form: UseFormReturn<DocumentInput>;
@@ -30,17 +30,15 @@ export function TypeField({ form, types, vehicle }: TypeFieldProps) {
   function choose(type: DocumentType) {
     fieldsDroppedBy(type).forEach((name) => form.setValue(name, '', { shouldDirty: true }));
     form.setValue('type', type);
-    form.clearErrors();
     setChoosing(false);
   }
 
   return (
     <>
-      <ListCard
-        {...DOCUMENT_LOOKS[chosen]}
-        tileSize={40}
+      <DocumentHeading
+        type={chosen}
+        vehicle={vehicle}
         title={t(typeLabel(chosen))}
-        subtitle={chosen === 'license' ? t('documents.everyVehicle') : vehicleTitle(vehicle)}
         label={t('documents.form.type', { type: t(typeLabel(chosen)) })}
         trailing={offered.length > 1 && <Icon name="chevron-down" />}
         onPress={offered.length > 1 ? () => setChoosing(true) : undefined}

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 
+import { FormScreen } from '@/components/form/FormScreen';
+import { useRecordId } from '@/components/form/useRecordId';
 import { useScreenForm } from '@/components/form/useScreenForm';
-import { useRecordId } from '@/src/features/maintenance/presentation/hooks/useRecordId';
 import type { StringKey } from '@/src/infrastructure/localization/keys';
 import { useLocalizer } from '@/src/infrastructure/localization/useLocalizer';
 import { useToday } from '@/src/infrastructure/localization/useToday';
@@ -13,7 +14,6 @@ import { useStoreVehicleMutation, type VehicleFormStart } from '../../applicatio
 import { useDeleteVehicleMutation } from '../../application/vehiclesApi';
 import { vehicleTitle, type VehicleDetails } from '../../domain/Vehicle';
 import { vehicleInput, vehicleSchema } from '../../domain/vehicleForm';
-import { FormScreen } from './FormScreen';
 import { UnitChangeSheet, type UnitQuestion } from './UnitChangeSheet';
 import { VehicleFields } from './VehicleFields';
 
@@ -26,7 +26,7 @@ export function VehicleForm({ title, stored, unit, history }: VehicleFormStart &
   const [storeVehicle] = useStoreVehicleMutation();
   const [deleteVehicle] = useDeleteVehicleMutation();
   const [unitQuestion, setUnitQuestion] = useState<UnitQuestion>();
-  const id = useRecordId(stored ?? null);
+  const id = useRecordId(stored);
   const form = useScreenForm(vehicleSchema(useToday()), vehicleInput({ ...stored, unit: unit ?? region.unit }));
 
   async function askAboutHistory(to: DistanceUnit) {

@@ -1,4 +1,4 @@
-import { WhenLoaded } from '@/src/features/maintenance/presentation/components/WhenLoaded';
+import { WhenLoaded } from '@/components/ui/WhenLoaded';
 import type { ScreenProps } from '@/src/infrastructure/navigation/routes';
 
 import { useVehicleFormStartQuery } from '../../application/vehicleFormApi';

@@ -102,6 +102,7 @@ export const documents: Strings['documents'] = {
       one: '%{count} früheres Dokument',
       other: '%{count} frühere Dokumente',
     },
+    intro: 'Neue Bilder und Daten eintragen',
   },
   form: {
     loadingTitle: 'Dokument',

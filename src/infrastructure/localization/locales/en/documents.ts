@@ -100,6 +100,7 @@ export const documents = {
       one: '%{count} past document',
       other: '%{count} past documents',
     },
+    intro: 'Add the new images and dates',
   },
   form: {
     loadingTitle: 'Document',

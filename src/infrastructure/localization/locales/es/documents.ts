@@ -102,6 +102,7 @@ export const documents: Strings['documents'] = {
       one: '%{count} documento anterior',
       other: '%{count} documentos anteriores',
     },
+    intro: 'Agrega las nuevas imágenes y fechas',
   },
   form: {
     loadingTitle: 'Documento',

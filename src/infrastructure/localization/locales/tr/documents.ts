@@ -102,6 +102,7 @@ export const documents: Strings['documents'] = {
       one: '%{count} eski belge',
       other: '%{count} eski belge',
     },
+    intro: 'Yeni görsel ve tarihleri ekleyin',
   },
   form: {
     loadingTitle: 'Belge',
