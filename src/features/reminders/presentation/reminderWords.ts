@@ -1,11 +1,7 @@
 import type { Localizer } from '@/src/infrastructure/localization/createLocalizer';
-import type { Translate } from '@/src/infrastructure/localization/keys';
 import { plusDays, type Day } from '@/src/shared/day';
 
-import { alertTime, LEAD_DAYS } from '../domain/alertDays';
-
-export const leadChoices = (t: Translate) =>
-  LEAD_DAYS.map((count) => ({ value: count, label: t('reminders.leadDays', { count }) }));
+import { alertTime } from '../domain/alertDays';
 
 /** "Tomorrow and Jan 27, around 9:00 AM". Android does not keep to the minute. */
 export function whenAlertsCome([first, second]: Day[], today: Day, { t, format }: Localizer): string {

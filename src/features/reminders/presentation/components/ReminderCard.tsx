@@ -15,9 +15,9 @@ import { useLocalizer } from '@/src/infrastructure/localization/useLocalizer';
 import { spacing } from '@/src/infrastructure/theme/tokens';
 import { dayOf } from '@/src/shared/day';
 
-import { alertDaysAfterSaving, type ReminderChoice } from '../../domain/alertDays';
+import { alertDaysAfterSaving, LEAD_DAYS, type ReminderChoice } from '../../domain/alertDays';
 import { useNotificationPermission } from '../hooks/useNotificationPermission';
-import { leadChoices, whenAlertsCome } from '../reminderWords';
+import { whenAlertsCome } from '../reminderWords';
 import { NotificationBanner } from './NotificationBanner';
 
 interface ReminderCardProps {
@@ -69,7 +69,7 @@ export function ReminderCard({ control, stored, renewal, vehicle }: ReminderCard
           <View style={styles.lead}>
             <SegmentedControl
               label={t('reminders.lead')}
-              options={leadChoices(t)}
+              options={LEAD_DAYS.map((count) => ({ value: count, label: t('reminders.leadDays', { count }) }))}
               value={remindLeadDays}
               onChange={setLeadDays}
             />

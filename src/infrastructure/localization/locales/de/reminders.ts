@@ -21,6 +21,12 @@ export const reminders: Strings['reminders'] = {
     allow: 'Mitteilungen erlauben',
     denied:
       'Mitteilungen sind für Glovekeep aus, daher erscheinen keine Hinweise. Deine Erinnerungen bleiben erhalten.',
+    title: 'Mitteilungen',
+    status: {
+      allowed: 'Erlaubt',
+      notAsked: 'Noch nicht erlaubt',
+      denied: 'Aus. Es erscheinen keine Hinweise.',
+    },
   },
   notScheduled:
     'Das Telefon hat nicht jede Erinnerung angenommen. Glovekeep versucht es beim nächsten Entsperren erneut.',

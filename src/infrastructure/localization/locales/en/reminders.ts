@@ -18,6 +18,12 @@ export const reminders = {
     needed: 'Alerts appear only once you allow notifications.',
     allow: 'Turn on notifications',
     denied: 'Notifications are off for Glovekeep, so no alerts will appear. Your reminders are still kept.',
+    title: 'Notifications',
+    status: {
+      allowed: 'Allowed',
+      notAsked: 'Not turned on yet',
+      denied: 'Off. No alerts will appear.',
+    },
   },
   notScheduled: 'The phone didn’t accept every reminder. Glovekeep will try again when you next unlock it.',
   alert: {

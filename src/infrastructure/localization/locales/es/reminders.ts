@@ -21,6 +21,12 @@ export const reminders: Strings['reminders'] = {
     allow: 'Activar notificaciones',
     denied:
       'Las notificaciones de Glovekeep están desactivadas, así que no aparecerán avisos. Tus recordatorios se conservan.',
+    title: 'Notificaciones',
+    status: {
+      allowed: 'Permitidas',
+      notAsked: 'Aún sin activar',
+      denied: 'Desactivadas. No aparecerán avisos.',
+    },
   },
   notScheduled: 'El teléfono no aceptó todos los recordatorios. Glovekeep lo intentará de nuevo al desbloquearlo.',
   alert: {

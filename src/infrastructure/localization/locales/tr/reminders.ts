@@ -20,6 +20,12 @@ export const reminders: Strings['reminders'] = {
     needed: 'Uyarılar ancak bildirimlere izin verdiğinizde görünür.',
     allow: 'Bildirimleri aç',
     denied: 'Glovekeep bildirimleri kapalı olduğu için uyarı görünmeyecek. Hatırlatıcılarınız yine de saklanır.',
+    title: 'Bildirimler',
+    status: {
+      allowed: 'İzin verildi',
+      notAsked: 'Henüz açılmadı',
+      denied: 'Kapalı. Uyarı görünmeyecek.',
+    },
   },
   notScheduled:
     'Telefon bazı hatırlatıcıları kabul etmedi. Glovekeep, kilidi bir sonraki açışınızda yeniden deneyecek.',

@@ -1,0 +1,12 @@
+import * as z from 'zod/mini';
+
+import { message, optionalText } from '@/src/shared/fieldRules';
+
+const looksLikeEmail = (text: string) => !text || /^[^\s@]+@[^\s@]+\.[^\s@]+$/.test(text);
+
+export const myDetailsSchema = z.object({
+  myName: optionalText(),
+  myPhone: optionalText(),
+  myEmail: optionalText().check(z.refine(looksLikeEmail, message('settings.me.emailInvalid'))),
+  myAddress: optionalText(),
+});
