@@ -2,13 +2,12 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Svg, { Path } from 'react-native-svg';
 
 import { AppText } from '@/components/ui/AppText';
+import { BrandTile } from '@/components/ui/BrandTile';
 import { useLocalizer } from '@/src/infrastructure/localization/useLocalizer';
 import { makeStyles } from '@/src/infrastructure/theme/makeStyles';
-import { brand, spacing } from '@/src/infrastructure/theme/tokens';
-import { BRAND_MARK } from '@/src/shared/brandMark';
+import { spacing } from '@/src/infrastructure/theme/tokens';
 
 /** The navy page that stands in front of the vault. Its children sit at the bottom, in reach of a thumb. */
 export function BrandPage({ children }: { children?: ReactNode }) {
@@ -26,10 +25,8 @@ export function BrandPage({ children }: { children?: ReactNode }) {
     >
       <StatusBar style="light" />
       <View style={styles.identity}>
-        <View aria-hidden style={styles.tile}>
-          <Svg width={60} height={60} viewBox={BRAND_MARK.viewBox}>
-            <Path d={BRAND_MARK.path} fill={brand.navy} fillRule="evenodd" />
-          </Svg>
+        <View style={styles.tile}>
+          <BrandTile size={96} />
         </View>
         <AppText role="heading" variant="title" color="onBrand" align="center" maxFontSizeMultiplier={1.5}>
           {t('lock.appName')}
@@ -54,15 +51,7 @@ const useStyles = makeStyles(({ colors, sizes }) => ({
     paddingHorizontal: spacing.xl,
   },
   identity: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
-  tile: {
-    width: 96,
-    height: 96,
-    alignItems: 'center',
-    justifyContent: 'center',
-    marginBottom: spacing.md,
-    borderRadius: 28,
-    backgroundColor: colors.accent,
-  },
+  tile: { marginBottom: spacing.md },
   // As tall as the lock screen's two buttons, so that the mark stays put while the vault opens.
   actions: { minHeight: sizes.control * 2 + spacing.md, justifyContent: 'flex-end', gap: spacing.md },
 }));
