@@ -61,6 +61,7 @@ function createPhotoIntake(services: Services, onStored: () => void): PhotoIntak
     const photos = [...state.get().held, ...fresh];
     update({ total: state.get().total + photos.length, problem: null, held: [] });
     await Promise.all(photos.map((photo) => enqueue(() => store(photo))));
+    if (photos.length > 0) services.device.haptics.play(state.get().problem ? 'warning' : 'success');
   }
 
   return {

@@ -1,26 +1,25 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useWatch } from 'react-hook-form';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { IconButton } from '@/components/ui/IconButton';
 import { ProblemBanner } from '@/components/ui/ProblemBanner';
 import { useAndroidBack } from '@/components/ui/useAndroidBack';
 import { useLocalizer } from '@/src/infrastructure/localization/useLocalizer';
 import { useAppNavigation } from '@/src/infrastructure/navigation/useAppNavigation';
-import { makeStyles } from '@/src/infrastructure/theme/makeStyles';
+import { spacing } from '@/src/infrastructure/theme/tokens';
 
 import { stepAt, STEPS } from '../../domain/choices';
 import { useObserved } from '../hooks/useObserved';
 import { usePhotoIntake } from '../hooks/usePhotoIntake';
 import { useRefreshReports } from '../hooks/useRefreshReports';
 import type { DraftProps } from '../props';
+import { CameraButton } from './CameraButton';
 import { PhotoIntakeStatus } from './PhotoIntakeStatus';
 
 export function WizardFooter({ draft }: DraftProps) {
   const { t } = useLocalizer();
-  const styles = useStyles();
   const navigation = useAppNavigation();
   const refreshReports = useRefreshReports();
   const intake = usePhotoIntake();
@@ -48,13 +47,7 @@ export function WizardFooter({ draft }: DraftProps) {
       {refused > 0 && <Banner variant="error" message={t('accidents.save.tooLong', { count: refused })} />}
       <PhotoIntakeStatus quiet={!!problem} />
       <View style={styles.buttons}>
-        <IconButton
-          icon="camera"
-          color="primary"
-          label={t('accidents.photos.take')}
-          onPress={() => void intake.pick({ reportId: draft.id, shot: null }, 'camera')}
-          style={styles.camera}
-        />
+        <CameraButton draft={draft} />
         {step !== 'scene' && (
           <Button variant="outline" label={t('common.back')} onPress={() => move(-1)} style={styles.back} />
         )}
@@ -74,15 +67,8 @@ export function WizardFooter({ draft }: DraftProps) {
   );
 }
 
-const useStyles = makeStyles(({ colors, radii, sizes, spacing }) => ({
+const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  camera: {
-    width: sizes.control,
-    height: sizes.control,
-    alignSelf: 'center',
-    borderRadius: radii.control,
-    backgroundColor: colors.infoTint,
-  },
   back: { flexGrow: 1 },
   forward: { flexGrow: 2, maxWidth: '100%' },
-}));
+});

@@ -290,4 +290,8 @@ export const accidents: Strings['accidents'] = {
       'Eine persönliche Zusammenfassung. Das Teilen ist weder eine Schadenmeldung noch eine Anzeige bei der Polizei.',
     preview: 'PDF-Vorschau',
   },
+  people: {
+    title: 'Wer war dabei?',
+    advice: 'Notiere, was du kannst. Nichts davon ist Pflicht.',
+  },
 };

@@ -286,4 +286,8 @@ export const accidents = {
     disclaimer: 'A personal summary. Sharing it files no insurance claim and no police report.',
     preview: 'Preview PDF',
   },
+  people: {
+    title: 'Who was there?',
+    advice: 'Note what you can. Nothing here is required.',
+  },
 };

@@ -288,4 +288,8 @@ export const accidents: Strings['accidents'] = {
     disclaimer: 'Es un resumen personal. Compartirlo no presenta un reclamo al seguro ni un informe policial.',
     preview: 'Ver PDF',
   },
+  people: {
+    title: '¿Quién estaba allí?',
+    advice: 'Anota lo que puedas. Nada es obligatorio.',
+  },
 };

@@ -288,4 +288,8 @@ export const accidents: Strings['accidents'] = {
     disclaimer: 'Kişisel bir özettir. Paylaşmak hasar başvurusu veya polis tutanağı oluşturmaz.',
     preview: 'PDF’yi önizle',
   },
+  people: {
+    title: 'Kimler vardı?',
+    advice: 'Not edebildiğinizi edin. Hiçbiri zorunlu değil.',
+  },
 };

@@ -1,10 +1,12 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Fold } from '@/components/ui/Fold';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { useLocalizer } from '@/src/infrastructure/localization/useLocalizer';
+import { spacing } from '@/src/infrastructure/theme/tokens';
 
 import { AnswersFold } from '../../components/AnswersFold';
+import { StepIntro } from '../../components/StepIntro';
 import { TextFields } from '../../components/TextFields';
 import type { DraftProps } from '../../props';
 import { MyDetails } from './MyDetails';
@@ -16,12 +18,13 @@ export function PeopleStep({ draft }: DraftProps) {
   const { anyoneHurt, passengers } = getValues();
   return (
     <>
+      <StepIntro title={t('accidents.people.title')} advice={t('accidents.people.advice')} />
       <SectionHeading title={t('accidents.drivers.heading')} />
       <PartyCards draft={draft} list="drivers" />
       <SectionHeading title={t('accidents.witnesses.heading')} />
       <PartyCards draft={draft} list="witnesses" />
       <SectionHeading title={t('accidents.me.heading')} />
-      <View>
+      <View style={styles.folds}>
         <MyDetails draft={draft} />
         <Fold label={t('accidents.passengers.heading')} open={anyoneHurt || passengers.length > 0}>
           <PartyCards draft={draft} list="passengers" />
@@ -33,3 +36,5 @@ export function PeopleStep({ draft }: DraftProps) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ folds: { gap: spacing.xs } });

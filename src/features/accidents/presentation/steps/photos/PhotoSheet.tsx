@@ -1,5 +1,5 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
-import { useEffect, useState, useSyncExternalStore } from 'react';
+import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
@@ -21,6 +21,7 @@ import { categoryOf, PHOTO_CATEGORIES, SHOTS } from '../../../domain/choices';
 import { fieldsOf } from '../../../domain/fieldsOf';
 import { photoLabelSchema, type PhotoLabel, type ReportPhoto } from '../../../domain/Report';
 import { useChoices } from '../../hooks/useChoices';
+import { useObservedPart } from '../../hooks/useObserved';
 import type { DraftProps } from '../../props';
 
 export function PhotoSheet({ draft, photo, onClose }: DraftProps & { photo: ReportPhoto; onClose(): void }) {
@@ -30,9 +31,8 @@ export function PhotoSheet({ draft, photo, onClose }: DraftProps & { photo: Repo
   const categories = useChoices('category', PHOTO_CATEGORIES);
   const shots = useChoices('shot', SHOTS);
   const [enlarged, setEnlarged] = useState(false);
-  const { subscribe: follow, get: photos } = draft.photos;
-  const index = useSyncExternalStore(follow, () => photos().findIndex(({ id }) => id === photo.id));
-  const isLast = useSyncExternalStore(follow, () => photos().at(-1)?.id === photo.id);
+  const index = useObservedPart(draft.photos, (photos) => photos.findIndex(({ id }) => id === photo.id));
+  const count = useObservedPart(draft.photos, (photos) => photos.length);
   const name = t('accidents.photos.numbered', { number: index + 1 });
   const { control, subscribe, setValue, handleSubmit } = useForm<PhotoLabel>({
     resolver: standardSchemaResolver(photoLabelSchema),
@@ -90,7 +90,7 @@ export function PhotoSheet({ draft, photo, onClose }: DraftProps & { photo: Repo
           </Touchable>
           <View style={styles.half}>
             {mover('up', index - 1, index === 0)}
-            {mover('down', index + 1, isLast)}
+            {mover('down', index + 1, index === count - 1)}
           </View>
         </View>
         <TextField control={control} name="caption" label={t('accidents.photos.caption')} />

@@ -9,6 +9,7 @@ import { spacing } from '@/src/infrastructure/theme/tokens';
 
 import { SHOTS, type Shot } from '../../../domain/choices';
 import { MAX_PHOTOS, type ReportPhoto } from '../../../domain/Report';
+import { StepIntro } from '../../components/StepIntro';
 import { usePhotoIntake } from '../../hooks/usePhotoIntake';
 import { ShotChip } from './ShotChip';
 
@@ -20,14 +21,10 @@ export function PhotoSources({ reportId, photos }: { reportId: string; photos: R
 
   return (
     <View style={styles.sources}>
-      <View>
-        <AppText role="heading" variant="subtitle">
-          {t('accidents.photos.title')}
-        </AppText>
-        <AppText variant="meta" color="secondary">
-          {t('accidents.photos.advice', { number: photos.length, limit: MAX_PHOTOS })}
-        </AppText>
-      </View>
+      <StepIntro
+        title={t('accidents.photos.title')}
+        advice={t('accidents.photos.advice', { number: photos.length, limit: MAX_PHOTOS })}
+      />
       <ButtonRow>
         <Button icon="camera" label={t('images.source.camera')} onPress={() => add('camera')} />
         <Button

@@ -6,11 +6,11 @@ import { countPeople, PARTY_LISTS } from '../../../domain/Party';
 import type { DraftProps } from '../../props';
 import { dotted, sceneTimeText } from '../../wording';
 
-const EXCERPT_LENGTH = 70;
+const EXCERPT_LENGTH = 28;
 
 function excerpt(text: string) {
   const characters = [...text.trim().replace(/\s+/g, ' ')];
-  return characters.slice(0, EXCERPT_LENGTH).join('') + (characters.length > EXCERPT_LENGTH ? '…' : '');
+  return characters.slice(0, EXCERPT_LENGTH).join('').trimEnd() + (characters.length > EXCERPT_LENGTH ? '…' : '');
 }
 
 /** Nothing here can change while Review is shown, so the answers are read once. */
@@ -24,6 +24,7 @@ export function ReviewSummary({ draft }: DraftProps) {
     const count = countPeople(report[list]);
     return count > 0 && t(`accidents.${list}.counted`, { count });
   });
+  const vehicle = report.ownPlate.trim() || excerpt(report.ownVehicle) || t('accidents.review.noVehicle');
   const hurt = anyoneHurt === null ? 'hurtUnanswered' : anyoneHurt ? 'someoneHurt' : 'nobodyHurt';
   const circumstances = dotted(
     roadCondition && t('accidents.review.road', { condition: t(`accidents.road.${roadCondition}`) }),
@@ -37,14 +38,7 @@ export function ReviewSummary({ draft }: DraftProps) {
         icon="map-marker"
         tone="blue"
         title={sceneTimeText(localizer, report.occurredAt)}
-        subtitle={report.address.trim() || t('accidents.noPlace')}
-        onPress={() => draft.goTo('scene')}
-      />
-      <Row
-        icon="car"
-        tone="orange"
-        title={dotted(report.ownVehicle, report.ownPlate) || t('accidents.review.noVehicle')}
-        subtitle={dotted(report.ownInsurer, report.ownPolicyNo)}
+        subtitle={dotted(report.address.trim() || t('accidents.noPlace'), vehicle)}
         onPress={() => draft.goTo('scene')}
       />
       <Row
