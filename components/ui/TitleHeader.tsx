@@ -28,7 +28,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.gutter,
     paddingVertical: 10,
   },
-  title: { flexGrow: 1, paddingVertical: spacing.xs },
+  title: { flexGrow: 1, maxWidth: '100%', paddingVertical: spacing.xs },
   actions: {
     minHeight: sizes.target,
     maxWidth: '100%',

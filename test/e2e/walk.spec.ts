@@ -8,7 +8,8 @@ import { screens } from '@/app/navigation/screens';
 import { createLocalizer } from '@/src/infrastructure/localization/createLocalizer';
 
 import { expect, test } from '../support/e2e';
-import { layoutFaults, scaleText } from '../screens/layoutFaults';
+import { layoutFaults } from '../screens/layoutFaults';
+import { scaleText } from '../screens/scaleText';
 
 const VISITS = path.resolve('test/screens/visits');
 const tours = readdirSync(VISITS).flatMap((file) => Object.entries(createRequire(VISITS)(path.join(VISITS, file))));
@@ -49,11 +50,11 @@ async function seriousViolations(page) {
 async function inspect(page, look, name) {
   await page.emulateMedia({ colorScheme: look === 'dark' ? 'dark' : 'light' });
   await stillness(page);
-  if (look === 'large-text') await page.evaluate(scaleText, 2);
+  const scaled = look === 'large-text' && (await page.evaluateHandle(scaleText, 2));
   if (process.env.SCREENSHOTS)
     await page.screenshot({ path: `screenshots/${look}/${name}.png`, style: '.panel-handle { display: none }' });
   expect.soft(await page.evaluate(layoutFaults), `Layout of ${name}, ${look}`).toEqual([]);
-  if (look === 'large-text') await page.evaluate(scaleText, 0.5);
+  if (scaled) await scaled.evaluate((undo) => undo());
   else expect.soft(await seriousViolations(page), `Accessibility of ${name}, ${look}`).toEqual([]);
 }
 
