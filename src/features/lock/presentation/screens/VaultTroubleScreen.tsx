@@ -2,6 +2,8 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { useConfirm } from '@/components/ui/useConfirm';
+import { RestoreButton } from '@/src/features/backup/presentation/components/RestoreButton';
+import { UnfinishedBackup } from '@/src/features/backup/presentation/components/UnfinishedBackup';
 import { EmergencyCallButton } from '@/src/features/emergency/presentation/EmergencyCallButton';
 import { useLocalizer } from '@/src/infrastructure/localization/useLocalizer';
 import { useServices } from '@/src/infrastructure/vault/ServicesContext';
@@ -27,6 +29,7 @@ export function VaultTroubleScreen({ trouble }: { trouble: VaultTrouble }) {
 
   return (
     <Screen footer={<EmergencyCallButton variant="outline" />}>
+      <UnfinishedBackup />
       <EmptyState
         icon="lock-alert"
         tone="amber"
@@ -35,7 +38,10 @@ export function VaultTroubleScreen({ trouble }: { trouble: VaultTrouble }) {
         action={{ label: t('common.retry'), onPress: session.open }}
       >
         {MAY_BE_LOST.includes(trouble) && (
-          <Button variant="dangerText" label={t('lock.fresh.action')} onPress={startFresh} />
+          <>
+            <RestoreButton variant="outline" />
+            <Button variant="dangerText" label={t('lock.fresh.action')} onPress={startFresh} />
+          </>
         )}
       </EmptyState>
     </Screen>
