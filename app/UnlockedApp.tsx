@@ -7,6 +7,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { ErrorBoundary } from '@/components/ui/ErrorBoundary';
 import { OverlayHost } from '@/components/ui/OverlayHost';
 import { Spinner } from '@/components/ui/Spinner';
+import { BackupHost } from '@/src/features/backup/presentation/components/BackupHost';
 import { BrandPage } from '@/src/features/lock/presentation/components/BrandPage';
 import { PrivacyCover } from '@/src/features/lock/presentation/components/PrivacyCover';
 import { VaultTroubleScreen } from '@/src/features/lock/presentation/screens/VaultTroubleScreen';
@@ -40,6 +41,7 @@ export function UnlockedApp() {
                   </BrandPage>
                 </AppThemeProvider>
               )}
+              <BackupHost />
             </OverlayHost>
           </ErrorBoundary>
         </PrivacyCover>
