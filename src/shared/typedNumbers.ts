@@ -11,7 +11,10 @@ export interface Decimal {
 
 export type NumberTrouble = 'empty' | 'notANumber' | 'ambiguous';
 
-const PARTS = /^([^\d.,]*)([.,]?\d(?:[\d.,'’ ]*\d)?)(?:[.,][-–]?)?([^\d.,][^\d]*)?$/;
+/** What stands before, as "-$" or "Fr.", the digits, and what follows a closing ",-". */
+const PARTS = /^([^\d.,]*[a-z]\. ?|[^\d.,]*)([.,]?\d(?:[\d.,'’ ]*\d)?)(?:[.,][-–]?)?([^\d.,]\D*)?$/i;
+/** "52k" is not 52. */
+const THOUSANDS_LETTER = /^ ?k(?![a-zč])/i;
 const MINUS = /[-−(]/;
 /** Groups of three, or of two before the last as in India, all behind the same separator. */
 const GROUPED = /^[1-9]\d{0,2}([.,'’ ])(?:(?:\d{3}\1)*|(?:\d{2}\1)*)\d{3}$/;
@@ -42,10 +45,9 @@ export function readDecimal(text: string, signIfUnclear?: DecimalSign): Decimal 
   if (!sign) return 'ambiguous';
 
   const [whole = '', fraction = '', ...more] = digits.split(sign);
-  const mark = `${before}${after}`.replace(/[-−+() ]/g, '');
+  const mark = `${before}${after}`.replace(/[-−+(). ]/g, '');
   const wellFormed = (/^\d*$/.test(whole) || GROUPED.test(whole)) && /^\d*$/.test(fraction) && more.length === 0;
-  // "52k" is not 52.
-  if (!wellFormed || /^k/i.test(mark.replace(/^k(m|g|wh|r|č|es|rw|wd|zt|ilo).*/i, ''))) return 'notANumber';
+  if (!wellFormed || THOUSANDS_LETTER.test(after)) return 'notANumber';
   return { negative: MINUS.test(before), whole: whole.replace(/\D/g, '') || '0', fraction, mark };
 }
 

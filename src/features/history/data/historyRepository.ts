@@ -1,18 +1,19 @@
-import { asc, eq } from 'drizzle-orm/sql/expressions';
+import { and, asc, eq } from 'drizzle-orm/sql/expressions';
 import { count } from 'drizzle-orm/sql/functions/aggregate';
 
 import { images } from '@/src/features/images/data/tables';
 import { newestFirst } from '@/src/features/maintenance/data/logQueries';
 import { currentMileage } from '@/src/features/maintenance/data/mileageRepository';
-import { listServices } from '@/src/features/maintenance/data/serviceRepository';
 import { services } from '@/src/features/maintenance/data/tables';
 import { getVehicle } from '@/src/features/vehicles/data/vehicleRepository';
 import type { Sql } from '@/src/infrastructure/database/Database';
 
 import { type History, MOST_SERVICES, type Receipt } from '../domain/History';
 
+const workOn = (vehicleId: string) => and(eq(services.vehicleId, vehicleId), eq(services.otherExpense, false));
+
 export async function readHistoryOutline(sql: Sql, vehicleId: string): Promise<Omit<History, 'services'>> {
-  const logged = await sql.select({ count: count() }).from(services).where(eq(services.vehicleId, vehicleId)).get();
+  const logged = await sql.select({ count: count() }).from(services).where(workOn(vehicleId)).get();
   return {
     vehicle: await getVehicle(sql, vehicleId),
     mileage: await currentMileage(sql, vehicleId),
@@ -26,11 +27,16 @@ export async function readHistory(sql: Sql, vehicleId: string): Promise<History 
     .select({ receipt: images })
     .from(images)
     .innerJoin(services, eq(services.id, images.serviceId))
-    .where(eq(services.vehicleId, vehicleId))
+    .where(workOn(vehicleId))
     .orderBy(...newestFirst(services), asc(images.position));
   return {
     ...(await readHistoryOutline(sql, vehicleId)),
-    services: await listServices(sql, vehicleId, { offset: 0, limit: MOST_SERVICES }),
+    services: await sql
+      .select()
+      .from(services)
+      .where(workOn(vehicleId))
+      .orderBy(...newestFirst(services))
+      .limit(MOST_SERVICES),
     receipts: attached.map(({ receipt }) => receipt),
   };
 }

@@ -1,5 +1,6 @@
 import { and, eq } from 'drizzle-orm/sql/expressions';
 import { sql as raw } from 'drizzle-orm/sql/sql';
+import { getTableColumns } from 'drizzle-orm/utils';
 
 import { listImages, setImages } from '@/src/features/images/data/imageRepository';
 import { images } from '@/src/features/images/data/tables';
@@ -11,8 +12,7 @@ import { jobsOf } from '../domain/serviceKinds';
 import { EVERY_ROW, inBatches, newestFirst } from './logQueries';
 import { services } from './tables';
 
-const { id, vehicleId, date, odometer, costMinor, currency, serviceType, shop, notes } = services;
-const SERVICE = { id, vehicleId, date, odometer, costMinor, currency, serviceType, shop, notes };
+const { jobs, ...SERVICE } = getTableColumns(services);
 
 const toRow = (service: Service) => ({ ...service, jobs: `|${jobsOf(service.serviceType).join('|')}|` });
 
@@ -34,7 +34,7 @@ export async function findService(sql: Sql, id: string): Promise<ServiceWithRece
 
 /** The newest service that did every job this type names. */
 export function findLastOfType(sql: Sql, vehicleId: string, type: string): Promise<Service | undefined> {
-  const didEachJob = jobsOf(type).map((job) => raw`instr(${services.jobs}, ${`|${job}|`}) > 0`);
+  const didEachJob = jobsOf(type).map((job) => raw`instr(${jobs}, ${`|${job}|`}) > 0`);
   return sql
     .select(SERVICE)
     .from(services)

@@ -45,6 +45,7 @@ export const services = sqliteTable(
     jobs: text().notNull(),
     shop: words(),
     notes: words(),
+    otherExpense: flag(false),
   },
   (table) => [
     index('services_by_date').on(table.vehicleId, table.date, table.odometer),

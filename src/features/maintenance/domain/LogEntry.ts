@@ -33,6 +33,8 @@ export interface Service extends LogEntry {
   serviceType: string;
   shop: string;
   notes: string;
+  /** Parking, a fine or a premium: it counts as spending, and stays out of the record for a buyer. */
+  otherExpense?: boolean;
 }
 
 export type ListedService = Service & { hasReceipt: boolean };

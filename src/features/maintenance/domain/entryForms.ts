@@ -44,20 +44,26 @@ const entryTexts = ({ today }: FormSetting, saved: LogEntry | null) => ({
   odometer: String(saved?.odometer ?? ''),
 });
 
+const moneySetting = ({ decimalSign, currency }: FormSetting, saved: LogEntry | null) => ({
+  decimalSign,
+  currency: saved?.currency || currency,
+});
+
 function priceTexts(setting: FormSetting, saved: LogEntry | null) {
-  const currency = saved?.currency || setting.currency;
+  const { currency, decimalSign } = moneySetting(setting, saved);
   const minor = saved?.costMinor ?? null;
-  return { amount: minor === null ? '' : fromScaled(minor, currencyDigits(currency), setting.decimalSign), currency };
+  return { amount: minor === null ? '' : fromScaled(minor, currencyDigits(currency), decimalSign), currency };
 }
 
 export const serviceSchema = (setting: FormSetting, saved: LogEntry | null) =>
   z.object({
     ...entryFields(setting, saved),
     serviceType: serviceTypeText(),
-    price: readWith(z.object(PRICE_TEXTS), (texts, refuse) => readPrice(texts, setting.decimalSign, refuse)),
+    price: readWith(z.object(PRICE_TEXTS), (texts, refuse) => readPrice(texts, moneySetting(setting, saved), refuse)),
     shop: optionalText(),
     notes: optionalText('notes'),
     receipts: imageList(),
+    otherExpense: z.boolean(),
   });
 
 export const serviceTexts = (setting: FormSetting, saved: ServiceWithReceipts | null, serviceType = '') => ({
@@ -67,6 +73,7 @@ export const serviceTexts = (setting: FormSetting, saved: ServiceWithReceipts | 
   shop: saved?.shop ?? '',
   notes: saved?.notes ?? '',
   receipts: saved?.receipts ?? [],
+  otherExpense: saved?.otherExpense ?? false,
 });
 
 const FUEL_TEXTS = z.object({
@@ -84,7 +91,7 @@ export const readingSchema = (setting: FormSetting, saved: LogEntry | null) =>
     fuel: readWith(FUEL_TEXTS, ({ filledUp, quantity, amount, currency, ...tank }, refuse) => {
       if (!filledUp) return NO_FUEL;
       const fuelQuantity = readQuantity(quantity, refuse);
-      return { ...tank, fuelQuantity, ...readPrice({ amount, currency }, setting.decimalSign, refuse) };
+      return { ...tank, fuelQuantity, ...readPrice({ amount, currency }, moneySetting(setting, saved), refuse) };
     }),
     note: optionalText('notes'),
   });

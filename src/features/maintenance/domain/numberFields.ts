@@ -1,6 +1,7 @@
 import * as z from 'zod/mini';
 
 import type { StringKey } from '@/src/infrastructure/localization/keys';
+import { currencyNamed } from '@/src/shared/currencies';
 import { message } from '@/src/shared/fieldRules';
 import { currencyDigits } from '@/src/shared/money';
 import { type DecimalSign, readDecimal, readFractional, readThousands, toScaled } from '@/src/shared/typedNumbers';
@@ -49,17 +50,6 @@ export const wholeNumber = ({ min, max, unit = '', whenEmpty }: WholeNumberRule)
     return value > max ? refuse('maintenance.errors.tooLarge') : value;
   });
 
-const CURRENCY_BY_SIGN = new Map(
-  Object.entries({ '€': 'EUR', '£': 'GBP', '₺': 'TRY', TL: 'TRY', '₹': 'INR', US$: 'USD' }),
-);
-
-/** A code or an unmistakable sign. A "$" is the chosen currency, unless that has a sign of its own. */
-function currencyNamed(text: string, chosen = 'USD'): string | undefined {
-  const name = text.trim().toUpperCase();
-  if (name === '$') return [...CURRENCY_BY_SIGN.values()].includes(chosen) ? 'USD' : chosen;
-  return /^[A-Z]{3}$/.test(name) ? name : CURRENCY_BY_SIGN.get(name);
-}
-
 /** Ten digits hold a new engine in any currency, and their sums stay exact. */
 const MAX_AMOUNT_DIGITS = 10;
 
@@ -68,15 +58,16 @@ export const PRICE_TEXTS = { amount: z.string(), currency: z.string() };
 /** A currency typed with the amount, as in "89,90 €", wins over the currency field. */
 export function readPrice(
   texts: { amount: string; currency: string },
-  localSign: DecimalSign,
+  local: { decimalSign: DecimalSign; currency: string },
   refuse: Refuse,
 ): Pick<LogEntry, 'costMinor' | 'currency'> {
-  const chosen = currencyNamed(texts.currency);
-  const amount = readDecimal(texts.amount, localSign);
+  const chosen = currencyNamed(texts.currency, local.currency);
+  const amount = readDecimal(texts.amount, local.decimalSign);
   if (amount === 'empty') return { costMinor: null, currency: chosen ?? '' };
   if (typeof amount === 'string' || amount.negative) return refuse('maintenance.errors.amount', 'amount');
-  const currency = currencyNamed(amount.mark, chosen) ?? chosen;
-  if (!currency) return refuse('maintenance.errors.currency', 'currency');
+  if (!chosen) return refuse('maintenance.errors.currency', 'currency');
+  const currency = amount.mark ? currencyNamed(amount.mark, chosen) : chosen;
+  if (!currency) return refuse('maintenance.errors.amount', 'amount');
   const digits = currencyDigits(currency);
   if (amount.fraction.length > digits && amount.fraction !== '00')
     return refuse('maintenance.errors.unclearAmount', 'amount');
@@ -87,8 +78,9 @@ export function readPrice(
 const MAX_QUANTITY = 2_000;
 
 /** To the thousandth, as pumps show it. */
-export function readQuantity(text: string, refuse: Refuse): number {
+export function readQuantity(text: string, refuse: Refuse): number | null {
   const number = readFractional(text);
+  if (number === 'empty') return null;
   const quantity = typeof number === 'string' ? 0 : toScaled(number, 3) / 1000;
   if (quantity <= 0) return refuse('maintenance.errors.quantity', 'quantity');
   return quantity > MAX_QUANTITY ? refuse('maintenance.errors.tooLarge', 'quantity') : quantity;

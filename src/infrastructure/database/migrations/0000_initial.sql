@@ -167,6 +167,7 @@ CREATE TABLE `services` (
 	`jobs` text NOT NULL,
 	`shop` text DEFAULT '' NOT NULL,
 	`notes` text DEFAULT '' NOT NULL,
+	`other_expense` integer DEFAULT false NOT NULL,
 	FOREIGN KEY (`vehicle_id`) REFERENCES `vehicles`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint

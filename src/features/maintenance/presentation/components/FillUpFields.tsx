@@ -36,7 +36,6 @@ export function FillUpFields({ control }: { control: Control<z.input<Schema>, un
             name="fuel.quantity"
             label={t('maintenance.fields.quantity')}
             keyboard="decimal"
-            required
           />
           <SegmentedField
             control={control}

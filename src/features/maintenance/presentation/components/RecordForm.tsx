@@ -1,18 +1,17 @@
 import type { ReactNode } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
-import { View } from 'react-native';
 
 import { useFormExit } from '@/components/form/useFormExit';
 import { BarHeader } from '@/components/ui/BarHeader';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { ProblemBanner } from '@/components/ui/ProblemBanner';
-import { RowContent } from '@/components/ui/RowContent';
 import { Screen } from '@/components/ui/Screen';
 import { useConfirm } from '@/components/ui/useConfirm';
-import { type Vehicle, vehicleTitle } from '@/src/features/vehicles/domain/Vehicle';
-import { vehicleByline, vehicleLook } from '@/src/features/vehicles/presentation/vehicleLook';
+import type { Vehicle } from '@/src/features/vehicles/domain/Vehicle';
 import { useLocalizer } from '@/src/infrastructure/localization/useLocalizer';
+
+import { VehicleLine } from './VehicleLine';
 
 interface RecordFormProps<Input extends FieldValues, Output> {
   kind: 'reading' | 'service' | 'schedule';
@@ -60,14 +59,7 @@ export function RecordForm<Input extends FieldValues, Output>(props: RecordFormP
         </>
       }
     >
-      <View>
-        <RowContent
-          {...vehicleLook(vehicle)}
-          tileSize={40}
-          title={vehicleTitle(vehicle)}
-          subtitle={vehicleByline(vehicle)}
-        />
-      </View>
+      <VehicleLine vehicle={vehicle} />
       {children}
     </Screen>
   );

@@ -1,32 +1,30 @@
 import { useWatch } from 'react-hook-form';
 
-import { DayField } from '@/components/form/DayField';
 import { FieldRow } from '@/components/form/FieldRow';
 import { TextField } from '@/components/form/TextField';
 import { ToggleField } from '@/components/form/ToggleField';
 import { useScreenForm } from '@/components/form/useScreenForm';
 import { AppText } from '@/components/ui/AppText';
-import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SectionHeading } from '@/components/ui/SectionHeading';
+import { NotificationBanner } from '@/src/features/reminders/presentation/components/NotificationBanner';
+import { useNotificationPermission } from '@/src/features/reminders/presentation/hooks/useNotificationPermission';
 import { useLocalizer } from '@/src/infrastructure/localization/useLocalizer';
 import type { ScreenProps } from '@/src/infrastructure/navigation/routes';
 
 import {
   type ScheduleFormSeed,
   useDeleteScheduleMutation,
-  useLastServiceOfTypeQuery,
   useSaveScheduleMutation,
   useScheduleFormQuery,
 } from '../../application/schedulesApi';
 import { scheduleSchema, scheduleTexts } from '../../domain/scheduleForm';
 import { RecordForm } from '../components/RecordForm';
+import { ScheduleStart } from '../components/ScheduleStart';
 import { ServiceTypeField } from '../components/ServiceTypeField';
 import { WhenLoaded } from '../components/WhenLoaded';
 import { useFormSetting } from '../hooks/useFormSetting';
 import { useRecordId } from '../hooks/useRecordId';
-import { serviceLook } from '../serviceLook';
-import { dotted, odometerText } from '../wording';
 
 export function ScheduleFormScreen({ route }: ScreenProps<'ScheduleForm'>) {
   const query = useScheduleFormQuery(route.params);
@@ -38,24 +36,25 @@ export function ScheduleFormScreen({ route }: ScreenProps<'ScheduleForm'>) {
 }
 
 function ScheduleForm({ vehicle, mileage, saved, otherTypes }: ScheduleFormSeed) {
-  const localizer = useLocalizer();
-  const { t, format } = localizer;
+  const { t } = useLocalizer();
+  const notifications = useNotificationPermission();
   const id = useRecordId(saved);
   const setting = useFormSetting(vehicle.unit);
   const form = useScreenForm(scheduleSchema(setting, saved, otherTypes), scheduleTexts(setting, saved, mileage));
   const [saveSchedule] = useSaveScheduleMutation();
   const [deleteSchedule] = useDeleteScheduleMutation();
   const { control } = form;
-  const serviceType = useWatch({ control, name: 'serviceType' });
-  const { data: last } = useLastServiceOfTypeQuery({ vehicleId: vehicle.id, serviceType });
-  const distance = { control, keyboard: 'integer', suffix: vehicle.unit } as const;
+  const remindEnabled = useWatch({ control, name: 'remindEnabled' });
 
   return (
     <RecordForm
       kind="schedule"
       vehicle={vehicle}
       form={form}
-      onSave={(values) => saveSchedule({ id, vehicleId: vehicle.id, ...values }).unwrap()}
+      onSave={async (values) => {
+        await saveSchedule({ id, vehicleId: vehicle.id, ...values }).unwrap();
+        if (values.remindEnabled) void notifications.ask();
+      }}
       onDelete={saved && (() => deleteSchedule(id).unwrap())}
     >
       <ServiceTypeField
@@ -65,27 +64,20 @@ function ScheduleForm({ vehicle, mileage, saved, otherTypes }: ScheduleFormSeed)
       />
       <SectionHeading title={t('maintenance.schedule.repeat')} />
       <FieldRow>
-        <TextField {...distance} name="everyDistance" label={t('maintenance.fields.distance')} />
+        <TextField
+          control={control}
+          name="everyDistance"
+          label={t('maintenance.fields.distance')}
+          keyboard="integer"
+          suffix={vehicle.unit}
+        />
         <TextField control={control} name="everyMonths" label={t('maintenance.fields.months')} keyboard="integer" />
       </FieldRow>
       <AppText variant="meta" color="secondary">
         {t('maintenance.schedule.whicheverFirst')}
       </AppText>
       <SectionHeading title={t('maintenance.schedule.countedFrom')} />
-      {last ? (
-        <RowGroup>
-          <Row
-            {...serviceLook(last.serviceType)}
-            title={last.serviceType}
-            subtitle={dotted(format.day(last.date), odometerText(localizer, last.odometer, vehicle.unit))}
-          />
-        </RowGroup>
-      ) : (
-        <FieldRow>
-          <DayField control={control} name="startedOn" label={t('maintenance.fields.lastDone')} required />
-          <TextField {...distance} name="startOdometer" label={t('maintenance.fields.odometer')} />
-        </FieldRow>
-      )}
+      <ScheduleStart control={control} vehicle={vehicle} />
       <RowGroup>
         <ToggleField
           control={control}
@@ -96,6 +88,7 @@ function ScheduleForm({ vehicle, mileage, saved, otherTypes }: ScheduleFormSeed)
           hint={t('maintenance.fields.remindHint')}
         />
       </RowGroup>
+      {remindEnabled && <NotificationBanner />}
     </RecordForm>
   );
 }

@@ -1,7 +1,9 @@
 import { DayField } from '@/components/form/DayField';
 import { FieldRow } from '@/components/form/FieldRow';
 import { TextField } from '@/components/form/TextField';
+import { ToggleField } from '@/components/form/ToggleField';
 import { useScreenForm } from '@/components/form/useScreenForm';
+import { RowGroup } from '@/components/ui/RowGroup';
 import { ImageSlots } from '@/src/features/images/presentation/components/ImageSlots';
 import { useLocalizer } from '@/src/infrastructure/localization/useLocalizer';
 import type { ScreenProps } from '@/src/infrastructure/navigation/routes';
@@ -72,7 +74,15 @@ function ServiceForm({ seed, serviceType }: { seed: FormSeed<ServiceWithReceipts
       />
       <TextField control={control} name="shop" label={t('maintenance.fields.shop')} keyboard="name" />
       <TextField control={control} name="notes" label={t('maintenance.fields.notes')} multiline />
-      <ImageSlots form={form} name="receipts" label={t('maintenance.fields.receipt')} max={MAX_RECEIPTS} />
+      <ImageSlots form={form} name="receipts" label={t('maintenance.fields.receipt')} max={MAX_RECEIPTS} printCopy />
+      <RowGroup>
+        <ToggleField
+          control={control}
+          name="otherExpense"
+          label={t('maintenance.fields.otherExpense')}
+          hint={t('maintenance.fields.otherExpenseHint')}
+        />
+      </RowGroup>
     </RecordForm>
   );
 }

@@ -18,6 +18,7 @@ import { MileageCard } from '../charts/MileageCard';
 import { RunningCosts } from '../charts/RunningCosts';
 import { SpendingCard } from '../charts/SpendingCard';
 import { TypesCard } from '../charts/TypesCard';
+import { VehicleLine } from '../components/VehicleLine';
 
 const SPANS: Span[] = ['twelveMonths', 'allTime'];
 
@@ -28,12 +29,15 @@ export function StatisticsScreen({ route }: ScreenProps<'Statistics'>) {
   const query = useStatisticsQuery({ ...route.params, today, span });
   return (
     <Screen header={<BarHeader title={t('maintenance.statistics.title')} />}>
-      <SegmentedControl<Span>
-        label={t('maintenance.statistics.spans.label')}
-        options={SPANS.map((value) => ({ value, label: t(`maintenance.statistics.spans.${value}`) }))}
-        value={span}
-        onChange={setSpan}
-      />
+      {query.data && <VehicleLine vehicle={query.data.vehicle} />}
+      {query.data && (
+        <SegmentedControl<Span>
+          label={t('maintenance.statistics.spans.label')}
+          options={SPANS.map((value) => ({ value, label: t(`maintenance.statistics.spans.${value}`) }))}
+          value={span}
+          onChange={setSpan}
+        />
+      )}
       <QueryView query={{ ...query, data: query.currentData }}>
         {(statistics) => <Charts statistics={statistics} today={today} />}
       </QueryView>

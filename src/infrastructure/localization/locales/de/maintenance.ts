@@ -146,6 +146,8 @@ export const maintenance: Strings['maintenance'] = {
     lastDone: 'Zuletzt gemacht',
     remind: 'Erinnere mich',
     remindHint: 'Am Tag der Fälligkeit, notfalls geschätzt',
+    otherExpense: 'Sonstige Ausgabe',
+    otherExpenseHint: 'Etwa Parken oder Maut. Steht nicht im PDF für Käufer.',
   },
   fuel: {
     units: {

@@ -143,6 +143,8 @@ export const maintenance = {
     lastDone: 'Last done',
     remind: 'Remind me',
     remindHint: 'On the day it’s due, or likely to be',
+    otherExpense: 'Other expense',
+    otherExpenseHint: 'Such as parking or a toll. Left out of the PDF for a buyer.',
   },
   fuel: {
     units: {

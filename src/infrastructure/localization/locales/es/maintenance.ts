@@ -146,6 +146,8 @@ export const maintenance: Strings['maintenance'] = {
     lastDone: 'Última vez',
     remind: 'Recordarme',
     remindHint: 'El día en que toca, o en que se estima',
+    otherExpense: 'Otro gasto',
+    otherExpenseHint: 'Como estacionamiento o peaje. No sale en el PDF para un comprador.',
   },
   fuel: {
     units: {

@@ -145,6 +145,8 @@ export const maintenance: Strings['maintenance'] = {
     lastDone: 'Son yapılış',
     remind: 'Hatırlat',
     remindHint: 'Zamanı geldiği veya tahmin edildiği gün',
+    otherExpense: 'Diğer masraf',
+    otherExpenseHint: 'Otopark veya geçiş ücreti gibi. Alıcı için PDF’te yer almaz.',
   },
   fuel: {
     units: {
