@@ -54,7 +54,9 @@ export function createSlotFiller(services: Services, field: SlotField, unsaved: 
     const picked = await device.filePicker.pickFile(['application/pdf']);
     if (!picked) return false;
     change({ progress: { number: 1, total: 1 } });
-    change({ unconfirmed: { slot, pdf: await sealPdf(await vaultContext(services), picked.uri) } });
+    const pdf = await sealPdf(await vaultContext(services), picked.uri);
+    unsaved.add(pdf.id);
+    change({ unconfirmed: { slot, pdf } });
     return true;
   }
 

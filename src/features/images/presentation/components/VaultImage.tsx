@@ -44,6 +44,7 @@ export function VaultImage({ image, variant, label, zoomable, style }: VaultImag
           source={{ uri }}
           accessibilityLabel={label}
           cachePolicy="none"
+          draggable={false}
           allowDownscaling={!zoomable}
           contentFit={variant === 'thumb' ? 'cover' : 'contain'}
           recyclingKey={image.id}

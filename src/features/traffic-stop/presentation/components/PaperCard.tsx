@@ -30,7 +30,12 @@ export function PaperCard({ card, onView }: { card: StopCard; onView(imageId: st
   const hasImages = card.images.length > 0;
 
   return (
-    <ScrollView tabIndex={hasImages ? undefined : 0} alwaysBounceVertical={false} contentContainerStyle={styles.room}>
+    <ScrollView
+      tabIndex={hasImages ? undefined : 0}
+      alwaysBounceVertical={false}
+      style={styles.scroller}
+      contentContainerStyle={styles.room}
+    >
       <Card>
         <CardPictures images={card.images} owner={documentTitle(card, t)} onView={onView} />
         <CardPdfs images={card.images} onView={onView} />
@@ -55,4 +60,10 @@ export function PaperCard({ card, onView }: { card: StopCard; onView(imageId: st
   );
 }
 
-const styles = StyleSheet.create({ room: { paddingHorizontal: spacing.gutter } });
+/** A browser's scroller would otherwise take sideways drags from the carousel. */
+const UP_AND_DOWN_ONLY = { touchAction: 'pan-y' } as const;
+
+const styles = StyleSheet.create({
+  scroller: { flex: 1, ...UP_AND_DOWN_ONLY },
+  room: { paddingHorizontal: spacing.gutter },
+});
