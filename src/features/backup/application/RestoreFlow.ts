@@ -76,19 +76,23 @@ export function createRestoreFlow(services: Services, migrations = MIGRATIONS) {
     throw new ProblemError('backup.problems.wrongPassphrase');
   }
 
+  async function wouldReplaceRecords() {
+    const present = session.state.get();
+    return present.status !== 'open' || present.vault.read(holdsRecords).catch(() => true);
+  }
+
   async function open(typed: string) {
     const { file } = flow.state.get();
     if (!file) return;
     flow.update({ progress: { stage: 'opening' } });
     const contents = await readContents(file.uri, typed);
-    const present = session.state.get();
-    const replacesRecords = present.status !== 'open' || (await present.vault.read(holdsRecords).catch(() => true));
-    flow.update({ contents, replacesRecords });
+    flow.update({ contents, replacesRecords: await wouldReplaceRecords() });
   }
 
-  async function restore() {
+  async function restore(mayReplace: () => Promise<boolean>) {
     const file = opened;
-    if (!file) return;
+    // Looked at afresh, since the vault may have been filled while a lock had put this flow away.
+    if (!file || ((await wouldReplaceRecords()) && !(await mayReplace()))) return;
     await flow
       .whileUnlocked(async (report) => {
         report({ stage: 'restoring', percent: 0 });
@@ -105,7 +109,8 @@ export function createRestoreFlow(services: Services, migrations = MIGRATIONS) {
     state: flow.state,
     pick: () => flow.run(pick),
     open: (passphrase: string) => flow.run(() => open(passphrase)),
-    restore: () => flow.run(restore),
+    /** `mayReplace` is asked unless the present vault is empty. */
+    restore: (mayReplace: () => Promise<boolean>) => flow.run(() => restore(mayReplace)),
     end: () => flow.stop().then(discard),
   };
 }

@@ -59,8 +59,7 @@ async function inspect(connection: SqlConnection, newestVersion: number): Promis
   if ((await query('PRAGMA cipher_integrity_check')).length > 0) throw new ProblemError('backup.problems.damaged');
 
   const backup = await survey({ query });
-  const { version, madeAt } = await readInfo(backup);
-  if (version > newestVersion) throw new ProblemError('backup.problems.tooNew');
+  const { version, madeAt } = await readInfo(backup, newestVersion);
   requireWithinLimits(backup);
   const rows = Object.fromEntries(backup.tables.map((table) => [table.name, table.rows]));
   return { ...backup, version, contents: { madeAt, rows, damagedImages: await countDamagedImages(backup) } };

@@ -9,30 +9,36 @@ import { ProblemError } from '@/src/shared/problem';
 import { forEachBatch, requireTable, type Surveyed } from './survey';
 
 // A backup has the vault's tables and these two. docs/backup.md describes them.
-const INFO = { name: 'backup_info', columns: ['format_version', 'made_at'] };
+const INFO = 'backup_info';
 export const FILES = { name: 'backup_files', columns: ['image_id', 'variant', 'content'] };
 
 const CREATE_BACKUP_TABLES = `
   CREATE TABLE backup_info (format_version integer NOT NULL, made_at text NOT NULL);
   CREATE TABLE backup_files (image_id text NOT NULL, variant text NOT NULL, content blob, PRIMARY KEY (image_id, variant));`;
 
-const infoSchema = z.tuple([z.int().check(z.positive()), z.iso.datetime()]);
+const infoSchema = z.object({ version: z.int().check(z.positive()), madeAt: z.iso.datetime() });
 
 export async function createBackupTables(vault: SqlConnection, backup: SqlConnection, madeAt: Date): Promise<void> {
   const version = await formatVersion(vault);
   const tables = await vault.query("SELECT sql FROM sqlite_master WHERE type = 'table' AND name NOT GLOB 'sqlite_*'");
-  await backup.exec(`${tables.join(';')}; ${CREATE_BACKUP_TABLES} PRAGMA user_version = ${version}`);
-  // The version is read from this table, since SQLCipher's own export drops the pragma.
+  await backup.exec(`${tables.join(';')}; ${CREATE_BACKUP_TABLES}`);
+  // Not in `user_version`, which SQLCipher's own export drops.
   await backup.query('INSERT INTO backup_info VALUES (?, ?)', [version, madeAt.toISOString()]);
 }
 
-export async function readInfo(backup: Surveyed): Promise<{ version: number; madeAt: string }> {
-  if (!backup.tables.some(({ name }) => name === INFO.name)) throw new ProblemError('backup.problems.notABackup');
-  requireTable(backup, INFO);
-  const [row] = await backup.query('SELECT format_version + 0, substr(made_at, 1, 40) FROM backup_info LIMIT 1');
-  const { data } = infoSchema.safeParse(row);
+/** The version is looked at first, since all else may differ in a newer format. */
+export async function readInfo(backup: Surveyed, newestVersion: number): Promise<z.infer<typeof infoSchema>> {
+  if (!backup.tables.some(({ name }) => name === INFO)) throw new ProblemError('backup.problems.notABackup');
+  async function read(column: string) {
+    requireTable(backup, { name: INFO, columns: [column] });
+    const [row] = await backup.query(`SELECT substr(${column}, 1, 40) FROM ${INFO} LIMIT 1`);
+    return row?.[0];
+  }
+  const version = Number(await read('format_version'));
+  if (version > newestVersion) throw new ProblemError('backup.problems.tooNew');
+  const { data } = infoSchema.safeParse({ version, madeAt: await read('made_at') });
   if (!data) throw new ProblemError('backup.problems.invalid');
-  return { version: data[0], madeAt: data[1] };
+  return data;
 }
 
 export async function countDamagedImages(backup: Surveyed): Promise<number> {

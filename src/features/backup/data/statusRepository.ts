@@ -17,7 +17,10 @@ async function anyRowIn(sql: Sql, tables: SQLiteTable[]): Promise<boolean> {
   return false;
 }
 
-export const holdsRecords = (sql: Sql) => anyRowIn(sql, [vehicles, ...HARD_TO_REPLACE]);
+export async function holdsRecords(sql: Sql): Promise<boolean> {
+  const { myName, myPhone, myEmail, myAddress } = await readSettings(sql);
+  return [myName, myPhone, myEmail, myAddress].some(Boolean) || anyRowIn(sql, [vehicles, ...HARD_TO_REPLACE]);
+}
 
 export async function readBackupStatus(sql: Sql): Promise<BackupStatus> {
   const { lastBackupAt, backupNudgeDismissedAt } = await readSettings(sql);

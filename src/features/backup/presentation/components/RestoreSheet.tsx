@@ -5,6 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { useConfirm } from '@/components/ui/useConfirm';
 import { useToast } from '@/components/ui/useToast';
 import { useAuthenticate } from '@/src/features/lock/presentation/hooks/useLock';
+import { useNotificationPermission } from '@/src/features/reminders/presentation/hooks/useNotificationPermission';
 import { useDevice } from '@/src/infrastructure/device/DeviceContext';
 import { useLocalizer } from '@/src/infrastructure/localization/useLocalizer';
 
@@ -23,6 +24,7 @@ export function RestoreSheet({ flow, onEnd }: { flow: RestoreFlow; onEnd(): Prom
   const confirm = useConfirm();
   const toast = useToast();
   const authenticate = useAuthenticate();
+  const notifications = useNotificationPermission();
   const state = useSyncExternalStore(flow.state.subscribe, flow.state.get);
   const form = useFlowForm(flow, knownPassphraseSchema, { passphrase: '' });
   const [revealed, setRevealed] = useState(false);
@@ -38,9 +40,11 @@ export function RestoreSheet({ flow, onEnd }: { flow: RestoreFlow; onEnd(): Prom
     })) && authenticate('backup.replace.prompt');
 
   async function restore() {
-    if (replacesRecords && !(await mayReplace())) return;
-    await flow.restore();
-    if (flow.state.get().restored) haptics.play('success');
+    await flow.restore(mayReplace);
+    if (!flow.state.get().restored) return;
+    haptics.play('success');
+    // The restored reminders were set on another phone, so this one may never have asked.
+    if (contents?.rows.documents || contents?.rows.schedules) void notifications.ask();
   }
 
   async function close() {
