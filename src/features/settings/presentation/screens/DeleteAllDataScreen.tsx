@@ -11,6 +11,7 @@ import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import { useAction } from '@/components/ui/useAction';
+import { useBegin } from '@/src/features/backup/presentation/hooks/useBegin';
 import { useAuthenticate } from '@/src/features/lock/presentation/hooks/useLock';
 import { useLocalizer } from '@/src/infrastructure/localization/useLocalizer';
 import { FOLLOW_THE_PHONE } from '@/src/infrastructure/preferences/preferences';
@@ -31,6 +32,7 @@ export function DeleteAllDataScreen() {
   const { t } = useLocalizer();
   const services = useServices();
   const authenticate = useAuthenticate();
+  const begin = useBegin();
   const { changePreferences } = usePreferences();
   const [typed, setTyped] = useState('');
   const word = t('settings.erase.word');
@@ -48,6 +50,15 @@ export function DeleteAllDataScreen() {
       footer={
         <>
           <ProblemBanner error={erase.error} />
+          <FieldFrame label={instruction}>
+            <TextInputBox
+              label={instruction}
+              keyboard="name"
+              autoCapitalize="characters"
+              value={typed}
+              onChangeText={setTyped}
+            />
+          </FieldFrame>
           <Button
             variant="danger"
             label={t('settings.erase.confirm')}
@@ -57,16 +68,12 @@ export function DeleteAllDataScreen() {
         </>
       }
     >
-      <Banner variant="warning" title={t('settings.erase.warningTitle')} message={t('settings.erase.warning')} />
-      <FieldFrame label={instruction}>
-        <TextInputBox
-          label={instruction}
-          keyboard="name"
-          autoCapitalize="characters"
-          value={typed}
-          onChangeText={setTyped}
-        />
-      </FieldFrame>
+      <Banner
+        variant="warning"
+        title={t('settings.erase.warningTitle')}
+        message={t('settings.erase.warning')}
+        action={{ label: t('backup.start'), onPress: begin.backup }}
+      />
       <RowGroup title={t('settings.erase.goes.title')}>
         {WHAT_GOES.map(({ name, icon }) => (
           <Row key={name} icon={icon} tone="gray" title={t(`settings.erase.goes.${name}`)} />

@@ -4,6 +4,7 @@ import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import { TitleHeader } from '@/components/ui/TitleHeader';
+import { BackupGroup } from '@/src/features/backup/presentation/components/BackupGroup';
 import { useLocalizer } from '@/src/infrastructure/localization/useLocalizer';
 import { useAppNavigation } from '@/src/infrastructure/navigation/useAppNavigation';
 
@@ -29,6 +30,7 @@ export function SettingsScreen() {
             />
             <ReminderSettings settings={settings} />
             <GeneralSettings settings={settings} />
+            <BackupGroup />
             <RowGroup title={t('settings.groups.support')}>
               <Row icon="lifebuoy" tone="green" title={t('help.title')} onPress={() => navigation.navigate('Help')} />
               <Row

@@ -1,0 +1,19 @@
+import { listInsurerReminders } from '@/src/features/accidents/data/statusRepository';
+import { listDueServices } from '@/src/features/maintenance/data/scheduleRepository';
+import { createReconciler } from '@/src/features/reminders/application/reconciler';
+import { readPapers } from '@/src/features/reminders/data/reminderRepository';
+
+import { english } from './records';
+
+/** As after an unlock: gives a function that reconciles the phone with what the vault holds at that moment. */
+export function unlock(app) {
+  const reconcile = createReconciler(app);
+  return async (localizer = english) => {
+    const records = await app.vault.read(async (sql) => ({
+      ...(await readPapers(sql)),
+      services: await listDueServices(sql),
+      reports: await listInsurerReminders(sql),
+    }));
+    await reconcile(records, localizer);
+  };
+}
