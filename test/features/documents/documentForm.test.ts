@@ -48,6 +48,7 @@ test('a renewal keeps insurer, number, phone and reminder, and starts when the o
     expiresOn: null,
   });
   expect(renewalInput(policy, '2027-04-02').startsOn).toBe('2027-04-02');
+  expect(renewalInput({ ...policy, type: 'license' }, '2027-03-01').startsOn).toBe('2027-03-01');
 });
 
 test('a renewal’s dates must follow the old one’s and each other', () => {

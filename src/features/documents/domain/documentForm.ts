@@ -88,6 +88,8 @@ export const documentInput = (
 
 /** Keeps the issuer, the number and the reminder. It starts when the previous one runs out, or today if it has. */
 export function renewalInput(previous: DocumentDetails, today: Day): DocumentInput {
-  const startsOn = previous.expiresOn && previous.expiresOn >= today ? plusDays(previous.expiresOn, 1) : today;
+  const { type, expiresOn } = previous;
+  // A new license replaces the old one at once.
+  const startsOn = type !== 'license' && expiresOn && expiresOn >= today ? plusDays(expiresOn, 1) : today;
   return documentInput({ ...previous, startsOn, issuedOn: null, expiresOn: null });
 }

@@ -24,9 +24,9 @@ let spellingsByLetter: Map<string, string> | undefined;
 function listSpellings() {
   const spellings = new Map<string, string>();
   // Latin, Greek and Cyrillic, then the Latin letters of Vietnamese.
-  for (const character of [...charactersFrom(0x41, 0x4ff), ...charactersFrom(0x1ea0, 0x1ef9)]) {
-    const letter = withoutAccents(character);
-    spellings.set(letter, (spellings.get(letter) ?? '') + character);
+  const characters = [...charactersFrom(0x41, 0x4ff), ...charactersFrom(0x1ea0, 0x1ef9)];
+  for (const [index, letter] of withoutAccents(characters.join(' ')).split(' ').entries()) {
+    spellings.set(letter, (spellings.get(letter) ?? '') + characters[index]);
   }
   return spellings;
 }

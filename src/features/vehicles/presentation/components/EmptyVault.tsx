@@ -1,5 +1,8 @@
 import { EmptyState } from '@/components/ui/EmptyState';
 import { RowGroup } from '@/components/ui/RowGroup';
+import { BackupNudge } from '@/src/features/backup/presentation/components/BackupNudge';
+import { RestoreButton } from '@/src/features/backup/presentation/components/RestoreButton';
+import { UnfinishedBackup } from '@/src/features/backup/presentation/components/UnfinishedBackup';
 import { paperOf } from '@/src/features/documents/domain/papers';
 import { standingsOn } from '@/src/features/documents/domain/renewals';
 import { PaperRow } from '@/src/features/documents/presentation/components/PaperRow';
@@ -18,6 +21,7 @@ export function EmptyVault({ vehicles: archived, documents, onAdd }: Garage & { 
   return (
     <>
       <ContinueCards />
+      <UnfinishedBackup />
       {license.standing && (
         <RowGroup>
           <PaperRow paper={license} />
@@ -28,8 +32,11 @@ export function EmptyVault({ vehicles: archived, documents, onAdd }: Garage & { 
         title={t(isFirst ? 'vehicles.empty.title' : 'vehicles.empty.allArchived')}
         message={t('vehicles.empty.message')}
         action={{ icon: 'plus', label: t(isFirst ? 'vehicles.empty.action' : 'vehicles.add'), onPress: onAdd }}
-      />
+      >
+        {isFirst && <RestoreButton />}
+      </EmptyState>
       <ArchivedVehicles vehicles={archived} />
+      <BackupNudge />
     </>
   );
 }

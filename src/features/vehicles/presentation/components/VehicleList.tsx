@@ -2,6 +2,8 @@ import { FlatList, StyleSheet } from 'react-native';
 
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { useContentStyle } from '@/components/ui/useContentStyle';
+import { BackupNudge } from '@/src/features/backup/presentation/components/BackupNudge';
+import { UnfinishedBackup } from '@/src/features/backup/presentation/components/UnfinishedBackup';
 import { neededPapers } from '@/src/features/documents/domain/papers';
 import { standingsOn } from '@/src/features/documents/domain/renewals';
 import { ExpiryCard } from '@/src/features/documents/presentation/components/ExpiryCard';
@@ -35,6 +37,7 @@ export function VehicleList({ vehicles, documents }: Garage) {
       ListHeaderComponent={
         <>
           <ContinueCards />
+          <UnfinishedBackup />
           <ExpiryCard standings={standings} vehicles={active} />
           <ServiceDueCard />
           <SectionHeading title={t('vehicles.yours')} />
@@ -45,6 +48,7 @@ export function VehicleList({ vehicles, documents }: Garage) {
         <>
           {only && <MissingPapers papers={neededPapers(standings, only.id)} />}
           {documents.length > 0 && <PinningTip />}
+          <BackupNudge />
           <ArchivedVehicles vehicles={vehicles.filter((vehicle) => !isActive(vehicle))} />
         </>
       }
