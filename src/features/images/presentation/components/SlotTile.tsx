@@ -62,6 +62,13 @@ export function SlotTile({ slot: { side, image }, among, onOpen }: SlotTileProps
         ) : (
           <VaultImage image={image} variant="thumb" label={name} style={styles.picture} />
         )}
+        {!!side && (
+          <View style={styles.side}>
+            <AppText variant="caption" weight="semibold" color="onBrand" maxFontSizeMultiplier={1.2}>
+              {name}
+            </AppText>
+          </View>
+        )}
       </Touchable>
       {!isPdf(image) && badge('tidy', 'crop-rotate')}
       {badge('options', 'dots-horizontal')}
@@ -86,6 +93,15 @@ const useStyles = makeStyles(({ colors, spacing, radii, sizes }) => ({
   },
   empty: { borderStyle: 'dashed', borderColor: colors.outline, backgroundColor: colors.page },
   picture: { position: 'absolute', inset: 0 },
+  side: {
+    position: 'absolute',
+    left: 0,
+    bottom: 0,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: 2,
+    borderTopRightRadius: radii.badge,
+    backgroundColor: colors.brand,
+  },
   target: { position: 'absolute', right: 0, width: sizes.target, height: sizes.target, padding: spacing.sm },
   options: { top: 0 },
   tidy: { bottom: 0 },

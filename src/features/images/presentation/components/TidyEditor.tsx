@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
 import { IconButton } from '@/components/ui/IconButton';
 import { ProblemBanner } from '@/components/ui/ProblemBanner';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
@@ -82,7 +83,6 @@ function Workbench({ image, initial, apply }: WorkbenchProps) {
         <View style={styles.tools}>
           {stepButton('trim', STEP)}
           {stepButton('extend', -STEP)}
-          <IconButton icon="rotate-right" label={t('images.turn')} onPress={() => setTidying(turn)} />
           <IconButton
             icon="undo-variant"
             label={t('images.tidy.reset')}
@@ -91,7 +91,10 @@ function Workbench({ image, initial, apply }: WorkbenchProps) {
           />
         </View>
         <ProblemBanner error={apply.error} />
-        <Button label={t('common.done')} onPress={() => apply.run(tidying)} />
+        <ButtonRow>
+          <Button variant="outline" icon="rotate-right" label={t('images.turn')} onPress={() => setTidying(turn)} />
+          <Button label={t('common.done')} onPress={() => apply.run(tidying)} />
+        </ButtonRow>
       </Toolbar>
     </>
   );

@@ -6,8 +6,8 @@ import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { column } from '@/components/ui/column';
-import { type Vehicle, vehicleTitle } from '@/src/features/vehicles/domain/Vehicle';
-import { vehicleByline } from '@/src/features/vehicles/presentation/vehicleLook';
+import { PlateBadge } from '@/components/ui/PlateBadge';
+import { type Vehicle, vehicleSubtitle, vehicleTitle } from '@/src/features/vehicles/domain/Vehicle';
 import { useLocalizer } from '@/src/infrastructure/localization/useLocalizer';
 import { makeStyles } from '@/src/infrastructure/theme/makeStyles';
 
@@ -20,19 +20,23 @@ interface StopPageProps {
 export function StopPage({ vehicle, onExit, children }: StopPageProps) {
   const { t } = useLocalizer();
   const styles = useStyles();
-  const byline = vehicle && vehicleByline(vehicle);
+  const title = vehicle ? vehicleTitle(vehicle) : t('trafficStop.title');
+  const subtitle = vehicle && vehicleSubtitle(vehicle);
   return (
     <SafeAreaView style={styles.page}>
       <View style={styles.header}>
         <View style={styles.titles}>
           <AppText role="heading" variant="subtitle" maxFontSizeMultiplier={1.3}>
-            {vehicle ? vehicleTitle(vehicle) : t('trafficStop.title')}
+            {title}
           </AppText>
-          {!!byline && (
-            <AppText variant="note" color="secondary" maxFontSizeMultiplier={1.3}>
-              {byline}
-            </AppText>
-          )}
+          <View style={styles.byline}>
+            {!!subtitle && (
+              <AppText variant="note" color="secondary" maxFontSizeMultiplier={1.3}>
+                {subtitle}
+              </AppText>
+            )}
+            {vehicle && vehicle.plate !== title && <PlateBadge plate={vehicle.plate} />}
+          </View>
         </View>
         <Button variant="outline" compact icon="lock" label={t('trafficStop.exit')} onPress={onExit} />
       </View>
@@ -50,6 +54,7 @@ const useStyles = makeStyles(({ colors, spacing }) => {
     page: { flex: 1, backgroundColor: colors.page },
     header: { ...bar, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
     titles: { flex: 1 },
+    byline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm, rowGap: 2 },
     body: { ...column, flex: 1, gap: spacing.md },
     footer: bar,
   };

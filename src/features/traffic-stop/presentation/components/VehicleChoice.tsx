@@ -3,10 +3,9 @@ import { FlatList } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { BarHeader } from '@/components/ui/BarHeader';
 import { ListCard } from '@/components/ui/ListCard';
-import { PlateBadge } from '@/components/ui/PlateBadge';
 import { Screen } from '@/components/ui/Screen';
 import { useContentStyle } from '@/components/ui/useContentStyle';
-import { type Vehicle, vehicleSubtitle, vehicleTitle } from '@/src/features/vehicles/domain/Vehicle';
+import { type Vehicle, vehicleTitle } from '@/src/features/vehicles/domain/Vehicle';
 import { vehicleByline, vehicleLook } from '@/src/features/vehicles/presentation/vehicleLook';
 import { useLocalizer } from '@/src/infrastructure/localization/useLocalizer';
 
@@ -27,9 +26,7 @@ export function VehicleChoice({ vehicles, onChoose }: { vehicles: Vehicle[]; onC
           <ListCard
             {...vehicleLook(vehicle)}
             title={vehicleTitle(vehicle)}
-            subtitle={vehicleSubtitle(vehicle)}
-            label={[vehicleTitle(vehicle), vehicleByline(vehicle)].filter(Boolean).join(', ')}
-            trailing={<PlateBadge plate={vehicle.plate} />}
+            subtitle={vehicleByline(vehicle)}
             onPress={() => onChoose(vehicle.id)}
           />
         )}

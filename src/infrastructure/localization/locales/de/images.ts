@@ -55,8 +55,8 @@ export const images: Strings['images'] = {
       left: 'Links',
       right: 'Rechts',
     },
-    trim: 'Enger',
-    extend: 'Weiter',
+    trim: 'Kürzen',
+    extend: 'Erweitern',
     reset: 'Zurücksetzen',
   },
   pdf: {
