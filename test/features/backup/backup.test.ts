@@ -5,8 +5,8 @@ import { readSettings } from '@/src/features/settings/data/settingsRepository';
 import { vehicles } from '@/src/features/vehicles/data/tables';
 import { vaultFolder } from '@/src/infrastructure/vault/vaultFolders';
 
-import { vaultState } from '../../faults/vaultState';
 import { openTestVault } from '../../support/testVault';
+import { vaultState } from '../../support/vaultState';
 import {
   backUp,
   cachedFiles,

@@ -9,8 +9,8 @@ import { MIGRATIONS } from '@/src/infrastructure/database/migrate';
 import { keyAlias } from '@/src/infrastructure/vault/vaultFolders';
 
 import { holdsAny, leakingFiles, MARK } from '../../faults/leaks';
-import { vaultState } from '../../faults/vaultState';
 import { openTestVault } from '../../support/testVault';
+import { vaultState } from '../../support/vaultState';
 import { backUp, inSqlCipher, restore, savedFiles } from './backupSteps';
 import { openFullVault } from './fullVault';
 

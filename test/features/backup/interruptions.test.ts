@@ -6,9 +6,10 @@ import { readSettings } from '@/src/features/settings/data/settingsRepository';
 import { createVaultSession } from '@/src/infrastructure/vault/VaultSession';
 
 import { faultyDevice } from '../../faults/faultyDevice';
-import { stateAfterRelaunch, vaultState } from '../../faults/vaultState';
+import { stateAfterRelaunch } from '../../faults/vaultState';
 import { openTestVault } from '../../support/testVault';
 import { storePaperedVehicle } from '../../support/vaultRows';
+import { vaultState } from '../../support/vaultState';
 import { backUp, cachedFiles, onceAt, PASSPHRASE, savedFiles, withoutKeyStretching } from './backupSteps';
 import { openFullVault } from './fullVault';
 

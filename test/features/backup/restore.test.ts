@@ -7,9 +7,10 @@ import { vehicles } from '@/src/features/vehicles/data/tables';
 import { MIGRATIONS } from '@/src/infrastructure/database/migrate';
 import { createVaultSession } from '@/src/infrastructure/vault/VaultSession';
 
-import { stateAfterRelaunch, vaultState } from '../../faults/vaultState';
+import { stateAfterRelaunch } from '../../faults/vaultState';
 import { freshPhone, openTestVault } from '../../support/testVault';
 import { rebuildOfVehicles, storePaperedVehicle } from '../../support/vaultRows';
+import { vaultState } from '../../support/vaultState';
 import { backUp, cachedFiles, edited, PASSPHRASE, restore, withoutKeyStretching } from './backupSteps';
 import { openFullVault } from './fullVault';
 
