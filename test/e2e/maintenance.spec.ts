@@ -4,7 +4,7 @@ import { addImages, button, press } from './steps/images';
 import { addEntry, choose, fillEntry, openTab, startMaintenance } from './steps/maintenance';
 import { fillFields, openVehicle, saveForm } from './steps/vehicles';
 
-const readings = (page) => button(page, /^[\d,]+\smi, /);
+const readings = (page) => button(page, /^[\d,]+ mi, /);
 const field = (page, name) => page.getByRole('textbox', { name, exact: true });
 
 test('acceptance 5: a lower odometer warns, and nothing saves without confirmation', async ({ page, phone }) => {
@@ -81,7 +81,8 @@ test('a service with a receipt survives bad input, a lock and full storage, and 
   await expect(page.getByText(/storage is full/)).toBeVisible();
   await expect(field(page, 'Cost')).toHaveValue('1.234,56');
   await phone.freeStorage();
-  await button(page, 'Save').dblclick();
+  await button(page, 'Save').evaluate((save: HTMLElement) => [save.click(), save.click()]);
+  await openTab(page, 'Maintenance');
 
   await addEntry(phone, 'Service entry', {
     'Service type': 'Brakes',
@@ -100,7 +101,7 @@ test('a service with a receipt survives bad input, a lock and full storage, and 
   await expect(field(page, 'Notes')).toHaveValue('0W-20');
   await fillFields(page, { Cost: '84.5', Odometer: '39000' });
   await press(page, 'Save', 'Save anyway');
-  await expect(services.first()).toHaveAccessibleName(/39,000\smi, \$84\.50, with receipt/);
+  await expect(services.first()).toHaveAccessibleName(/39,000 mi, \$84\.50, with receipt/);
 
   await press(page, /^Oil change, /, 'Delete service', 'Delete');
   await expect(services).toHaveText([/Brakes/]);
@@ -117,7 +118,7 @@ test('fill-ups give the economy, and the statistics say in words what they chart
   await page.getByRole('switch', { name: 'Full tank' }).click();
   await saveForm(page);
   await addEntry(phone, 'Fill-up', { Odometer: '1500', Quantity: '15.000', 'Total paid': '65', Date: '2026-06-15' });
-  await expect(button(page, /mpg/)).toHaveText([/1,500\smi.*15\.00 gal · 25\.0 mpg.*\$65\.00/]);
+  await expect(button(page, /mpg/)).toHaveText([/1,500 mi.*15\.00 gal · 25\.0 mpg.*\$65\.00/]);
   await addEntry(phone, 'Service entry', { 'Service type': 'Bulb', Odometer: '1500', Cost: '10 €' });
 
   await press(page, 'More options', 'Statistics');
@@ -151,12 +152,12 @@ test('a schedule comes due, shows in Vault and on the vehicle, reminds, and is r
   await addEntry(phone, 'Mileage reading', { Odometer: '34,231' });
   await expect.poll(reminders).toEqual([new Date('2026-07-11T09:00-07:00')]);
   await openTab(page, 'Vault');
-  await expect(button(page, /^Oil change, Wagon · Due in 480\smi/)).toContainText('Due soon');
+  await expect(button(page, /^Oil change, Wagon · Due in 480 mi/)).toContainText('Due soon');
   await openVehicle(page, 'Wagon');
   await press(page, 'Update mileage');
   await fillFields(page, { Odometer: '34,800' });
   await saveForm(page);
-  await expect(button(page, /^Oil change, 89\smi overdue/)).toContainText('Overdue');
+  await expect(button(page, /^Oil change, 89 mi overdue/)).toContainText('Overdue');
 
   await press(page, /^Oil change, 89/, 'Log it: Oil change');
   await fillFields(page, { Odometer: '34,800' });

@@ -51,7 +51,7 @@ export const wholeNumber = ({ min, max, unit = '', whenEmpty }: WholeNumberRule)
   });
 
 /** Ten digits hold a new engine in any currency, and their sums stay exact. */
-const MAX_AMOUNT_DIGITS = 10;
+export const MAX_AMOUNT_DIGITS = 10;
 
 export const PRICE_TEXTS = { amount: z.string(), currency: z.string() };
 
@@ -75,7 +75,7 @@ export function readPrice(
   return { costMinor: toScaled(amount, digits), currency };
 }
 
-const MAX_QUANTITY = 2_000;
+export const MAX_QUANTITY = 2_000;
 
 /** To the thousandth, as pumps show it. */
 export function readQuantity(text: string, refuse: Refuse): number | null {

@@ -16,7 +16,10 @@ export function costText({ format }: Localizer, entry: LogEntry) {
   return cost && format.money(cost);
 }
 
-export const quantityText = ({ t, format }: Localizer, { fuelQuantity, fuelUnit }: Reading) =>
+export const quantityText = (
+  { t, format }: Localizer,
+  { fuelQuantity, fuelUnit }: Pick<Reading, 'fuelQuantity' | 'fuelUnit'>,
+) =>
   fuelQuantity && fuelUnit
     ? t(`maintenance.fuel.quantities.${fuelUnit}`, { value: format.number(fuelQuantity, 2) })
     : null;

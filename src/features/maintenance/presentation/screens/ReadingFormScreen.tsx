@@ -1,7 +1,9 @@
 import { DayField } from '@/components/form/DayField';
 import { FieldRow } from '@/components/form/FieldRow';
 import { TextField } from '@/components/form/TextField';
+import { useRecordId } from '@/components/form/useRecordId';
 import { useScreenForm } from '@/components/form/useScreenForm';
+import { WhenLoaded } from '@/components/ui/WhenLoaded';
 import { useLocalizer } from '@/src/infrastructure/localization/useLocalizer';
 import type { ScreenProps } from '@/src/infrastructure/navigation/routes';
 
@@ -15,10 +17,8 @@ import { readingSchema, readingTexts } from '../../domain/entryForms';
 import { FillUpFields } from '../components/FillUpFields';
 import { OdometerField } from '../components/OdometerField';
 import { RecordForm } from '../components/RecordForm';
-import { WhenLoaded } from '../components/WhenLoaded';
 import { useFormSetting } from '../hooks/useFormSetting';
 import { useOdometerCheck } from '../hooks/useOdometerCheck';
-import { useRecordId } from '../hooks/useRecordId';
 
 export function ReadingFormScreen({ route }: ScreenProps<'ReadingForm'>) {
   const { fillUp = false, ...record } = route.params;

@@ -3,10 +3,12 @@ import { useWatch } from 'react-hook-form';
 import { FieldRow } from '@/components/form/FieldRow';
 import { TextField } from '@/components/form/TextField';
 import { ToggleField } from '@/components/form/ToggleField';
+import { useRecordId } from '@/components/form/useRecordId';
 import { useScreenForm } from '@/components/form/useScreenForm';
 import { AppText } from '@/components/ui/AppText';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SectionHeading } from '@/components/ui/SectionHeading';
+import { WhenLoaded } from '@/components/ui/WhenLoaded';
 import { NotificationBanner } from '@/src/features/reminders/presentation/components/NotificationBanner';
 import { useNotificationPermission } from '@/src/features/reminders/presentation/hooks/useNotificationPermission';
 import { useLocalizer } from '@/src/infrastructure/localization/useLocalizer';
@@ -22,9 +24,7 @@ import { scheduleSchema, scheduleTexts } from '../../domain/scheduleForm';
 import { RecordForm } from '../components/RecordForm';
 import { ScheduleStart } from '../components/ScheduleStart';
 import { ServiceTypeField } from '../components/ServiceTypeField';
-import { WhenLoaded } from '../components/WhenLoaded';
 import { useFormSetting } from '../hooks/useFormSetting';
-import { useRecordId } from '../hooks/useRecordId';
 
 export function ScheduleFormScreen({ route }: ScreenProps<'ScheduleForm'>) {
   const query = useScheduleFormQuery(route.params);

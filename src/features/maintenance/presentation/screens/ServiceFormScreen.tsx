@@ -2,8 +2,10 @@ import { DayField } from '@/components/form/DayField';
 import { FieldRow } from '@/components/form/FieldRow';
 import { TextField } from '@/components/form/TextField';
 import { ToggleField } from '@/components/form/ToggleField';
+import { useRecordId } from '@/components/form/useRecordId';
 import { useScreenForm } from '@/components/form/useScreenForm';
 import { RowGroup } from '@/components/ui/RowGroup';
+import { WhenLoaded } from '@/components/ui/WhenLoaded';
 import { ImageSlots } from '@/src/features/images/presentation/components/ImageSlots';
 import { useLocalizer } from '@/src/infrastructure/localization/useLocalizer';
 import type { ScreenProps } from '@/src/infrastructure/navigation/routes';
@@ -20,10 +22,8 @@ import { OdometerField } from '../components/OdometerField';
 import { PriceFields } from '../components/PriceFields';
 import { RecordForm } from '../components/RecordForm';
 import { ServiceTypeField } from '../components/ServiceTypeField';
-import { WhenLoaded } from '../components/WhenLoaded';
 import { useFormSetting } from '../hooks/useFormSetting';
 import { useOdometerCheck } from '../hooks/useOdometerCheck';
-import { useRecordId } from '../hooks/useRecordId';
 
 export function ServiceFormScreen({ route }: ScreenProps<'ServiceForm'>) {
   const { serviceType, ...record } = route.params;

@@ -29,17 +29,19 @@ export function StatisticsScreen({ route }: ScreenProps<'Statistics'>) {
   const query = useStatisticsQuery({ ...route.params, today, span });
   return (
     <Screen header={<BarHeader title={t('maintenance.statistics.title')} />}>
-      {query.data && <VehicleLine vehicle={query.data.vehicle} />}
-      {query.data && (
-        <SegmentedControl<Span>
-          label={t('maintenance.statistics.spans.label')}
-          options={SPANS.map((value) => ({ value, label: t(`maintenance.statistics.spans.${value}`) }))}
-          value={span}
-          onChange={setSpan}
-        />
-      )}
-      <QueryView query={{ ...query, data: query.currentData }}>
-        {(statistics) => <Charts statistics={statistics} today={today} />}
+      <QueryView query={query}>
+        {(statistics) => (
+          <>
+            <VehicleLine vehicle={statistics.vehicle} />
+            <SegmentedControl<Span>
+              label={t('maintenance.statistics.spans.label')}
+              options={SPANS.map((value) => ({ value, label: t(`maintenance.statistics.spans.${value}`) }))}
+              value={span}
+              onChange={setSpan}
+            />
+            <Charts statistics={statistics} today={today} />
+          </>
+        )}
       </QueryView>
     </Screen>
   );
