@@ -7,6 +7,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { Spinner } from '@/components/ui/Spinner';
 import { useLocalizer } from '@/src/infrastructure/localization/useLocalizer';
 import { useToday } from '@/src/infrastructure/localization/useToday';
 import type { ScreenProps } from '@/src/infrastructure/navigation/routes';
@@ -26,6 +27,7 @@ export function StatisticsScreen({ route }: ScreenProps<'Statistics'>) {
   const { t } = useLocalizer();
   const today = useToday();
   const [span, setSpan] = useState<Span>('twelveMonths');
+  const [currency, setCurrency] = useState('');
   const query = useStatisticsQuery({ ...route.params, today, span });
   return (
     <Screen header={<BarHeader title={t('maintenance.statistics.title')} />}>
@@ -39,7 +41,11 @@ export function StatisticsScreen({ route }: ScreenProps<'Statistics'>) {
               value={span}
               onChange={setSpan}
             />
-            <Charts statistics={statistics} today={today} />
+            {statistics.span === span ? (
+              <Charts statistics={statistics} today={today} chosen={currency} onChoose={setCurrency} />
+            ) : (
+              <Spinner />
+            )}
           </>
         )}
       </QueryView>
@@ -47,9 +53,16 @@ export function StatisticsScreen({ route }: ScreenProps<'Statistics'>) {
   );
 }
 
-function Charts({ statistics, today }: { statistics: Statistics; today: Day }) {
+interface ChartsProps {
+  statistics: Statistics;
+  today: Day;
+  /** A currency. The most used one is shown if nothing was spent in it. */
+  chosen: string;
+  onChoose(currency: string): void;
+}
+
+function Charts({ statistics, today, chosen, onChoose }: ChartsProps) {
   const { t } = useLocalizer();
-  const [chosen, setChosen] = useState('');
   const totals = totalsOf([...statistics.service, ...statistics.fuel]);
   const total = totals.find(({ currency }) => currency === chosen) ?? totals[0];
   const hasTrend = statistics.trend.points.length > 1;
@@ -72,7 +85,7 @@ function Charts({ statistics, today }: { statistics: Statistics; today: Day }) {
             label={t('maintenance.fields.currency')}
             options={totals.map(({ currency }) => ({ value: currency, label: currency }))}
             value={total.currency}
-            onChange={setChosen}
+            onChange={onChoose}
           />
           <AppText variant="meta" color="secondary">
             {t('maintenance.statistics.currenciesApart')}
