@@ -1,0 +1,40 @@
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { useLasting } from '@/components/ui/useLasting';
+import { useLocalizer } from '@/src/infrastructure/localization/useLocalizer';
+import type { Observable } from '@/src/shared/observable';
+
+import type { ImportState, Preview } from '../../application/ImportFlow';
+import { MAX_VEHICLES, plateProblem } from '../../domain/targets';
+import { ImportProgress } from './ImportProgress';
+
+interface ImportFooterProps extends Pick<ImportState, 'plates' | 'work'> {
+  preview: Preview;
+  progress: Observable<number>;
+  onImport(): Promise<void>;
+}
+
+export function ImportFooter({ preview, plates, work, progress, onImport }: ImportFooterProps) {
+  const { t } = useLocalizer();
+  const { plan, summary, setting } = preview;
+  const lacksPlate = plan.targets.some(
+    ({ to, key, found }) => to === 'new' && plateProblem(plates[key] ?? found.plate, setting.today),
+  );
+  const open = preview.open ?? (lacksPlate ? 'plate' : null);
+  const isReading = useLasting(work === 'reading');
+  return (
+    <>
+      {isReading && <ImportProgress label={t('transfer.work.reading')} progress={progress} />}
+      {open && (
+        <AppText role="status" variant="meta" color="secondary" align="center">
+          {t(`transfer.open.${open}`, { limit: MAX_VEHICLES })}
+        </AppText>
+      )}
+      <Button
+        label={summary.count > 0 ? t('transfer.import.entries', { count: summary.count }) : t('transfer.import.action')}
+        disabled={!!open || summary.count === 0 || !!work}
+        onPress={onImport}
+      />
+    </>
+  );
+}
