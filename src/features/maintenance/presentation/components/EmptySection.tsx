@@ -1,4 +1,5 @@
 import { EmptyState } from '@/components/ui/EmptyState';
+import { ImportButton } from '@/src/features/transfer/presentation/components/ImportButton';
 import { useLocalizer } from '@/src/infrastructure/localization/useLocalizer';
 
 import { useAddRecord } from '../hooks/useAddRecord';
@@ -15,6 +16,8 @@ export function EmptySection({ vehicleId, section }: { vehicleId: string; sectio
       title={t(`maintenance.${kind}.empty.title`)}
       message={t(`maintenance.${kind}.empty.message`)}
       action={{ label: t(`maintenance.${kind}.add`), icon: 'plus', onPress: add[kind] }}
-    />
+    >
+      {section !== 'schedule' && <ImportButton vehicleId={vehicleId} />}
+    </EmptyState>
   );
 }

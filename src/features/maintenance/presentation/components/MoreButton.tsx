@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { IconButton } from '@/components/ui/IconButton';
 import { Sheet } from '@/components/ui/Sheet';
 import { SheetOption } from '@/components/ui/SheetOption';
+import { TransferOptions } from '@/src/features/transfer/presentation/components/TransferOptions';
 import { type Vehicle, vehicleTitle } from '@/src/features/vehicles/domain/Vehicle';
 import { useLocalizer } from '@/src/infrastructure/localization/useLocalizer';
 import { useAppNavigation } from '@/src/infrastructure/navigation/useAppNavigation';
@@ -36,6 +37,7 @@ export function MoreButton({ vehicle }: { vehicle: Vehicle }) {
           subtitle={t('history.about')}
           onPress={() => go('ServiceHistory')}
         />
+        <TransferOptions vehicleId={vehicle.id} onDone={close} />
       </Sheet>
     </>
   );

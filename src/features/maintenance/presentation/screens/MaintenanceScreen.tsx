@@ -5,6 +5,7 @@ import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { TitleHeader } from '@/components/ui/TitleHeader';
+import { ImportButton } from '@/src/features/transfer/presentation/components/ImportButton';
 import { useVehiclesQuery } from '@/src/features/vehicles/application/vehiclesApi';
 import { isActive } from '@/src/features/vehicles/domain/Vehicle';
 import { useLocalizer } from '@/src/infrastructure/localization/useLocalizer';
@@ -40,7 +41,9 @@ export function MaintenanceScreen({ route, navigation: tab }: BottomTabScreenPro
                 icon: 'plus',
                 onPress: () => navigation.navigate('VehicleForm', {}),
               }}
-            />
+            >
+              <ImportButton />
+            </EmptyState>
           )}
         </QueryView>
       </Screen>
