@@ -1,13 +1,12 @@
 import { type Services, vaultContext } from '@/src/infrastructure/vault/Services';
 import { createObservable } from '@/src/shared/observable';
 import { type Problem, toProblem } from '@/src/shared/problem';
-import { ignore } from '@/src/shared/queue';
 
 import { fillSlot, type Slot, type SlotImage } from '../domain/slots';
 import type { StoredImage } from '../domain/StoredImage';
 import type { Tidying } from '../domain/tidying';
 import { createDarkroom } from './Darkroom';
-import { type PhotoSource, pickImages } from './pickImages';
+import { type PhotoSource, pickImages, removePicked } from './pickImages';
 import { sealPdf } from './sealPdf';
 
 export type SlotSource = PhotoSource | 'pdf';
@@ -41,7 +40,7 @@ export function createSlotFiller(services: Services, field: SlotField, unsaved: 
     const picked = await pickImages(device, source, room);
     const taken = picked.slice(0, room);
     const surplus = picked.slice(room);
-    await Promise.all(surplus.map(({ uri }) => device.files.remove(uri).catch(ignore)));
+    await removePicked(device, surplus);
     if (surplus.length > 0) report({ key: 'images.noRoom', values: { count: surplus.length } } satisfies Problem);
     for (const [index, picture] of taken.entries()) {
       change({ progress: { number: index + 1, total: taken.length } });

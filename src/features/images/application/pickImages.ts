@@ -10,3 +10,8 @@ export async function pickImages({ imageSource }: Device, source: PhotoSource, l
   if (!(await imageSource.requestCameraPermission()).granted) throw new ProblemError('problems.cameraDenied');
   return imageSource.takePhoto().catch(failAs('problems.cameraFailed'));
 }
+
+/** Never rejects: the next launch removes what is left. */
+export async function removePicked({ files }: Device, picked: PickedImage[]): Promise<void> {
+  await Promise.allSettled(picked.map(({ uri }) => files.remove(uri)));
+}

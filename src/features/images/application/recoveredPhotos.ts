@@ -3,6 +3,8 @@ import type { PickedImage } from '@/src/infrastructure/device/media';
 import { removeLeftovers } from '@/src/infrastructure/vault/caches';
 import { ignore } from '@/src/shared/queue';
 
+import { removePicked } from './pickImages';
+
 const recovered = new WeakMap<Device, Promise<PickedImage[]>>();
 
 async function recoverThenSweep(device: Device): Promise<PickedImage[]> {
@@ -24,4 +26,9 @@ export async function takeRecoveredPhotos(device: Device): Promise<PickedImage[]
   const photos = recovered.get(device);
   recovered.delete(device);
   return photos ?? [];
+}
+
+/** For photos that nothing waits for: their form went with the app. */
+export async function discardRecoveredPhotos(device: Device): Promise<void> {
+  await removePicked(device, await takeRecoveredPhotos(device));
 }
