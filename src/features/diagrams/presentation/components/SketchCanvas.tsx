@@ -39,7 +39,8 @@ export function SketchCanvas({ sketch, side, selected, onSelect, onChange }: Ske
   }
 
   function move(event: GestureResponderEvent) {
-    if (!finger.current) return;
+    // With a second finger down, the position could be either's.
+    if (!finger.current || event.nativeEvent.touches.length > 1) return;
     finger.current.drag = continueDrag(finger.current.drag, pointOf(event, finger.current.corner));
     setShownDrag(finger.current.drag);
   }

@@ -7,6 +7,7 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { IconButton } from '@/components/ui/IconButton';
+import { Rule } from '@/components/ui/Rule';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useLocalizer } from '@/src/infrastructure/localization/useLocalizer';
 import { sizes, spacing } from '@/src/infrastructure/theme/tokens';
@@ -45,19 +46,9 @@ export function SketchEditor({ history: { sketch, change, canUndo, undo }, vehic
 
   return (
     <>
-      <View style={styles.bar}>
-        <AppText role="heading" variant="heading" maxFontSizeMultiplier={1.3} style={styles.title}>
-          {t('diagrams.sketch.title')}
-        </AppText>
-        <IconButton icon="undo" label={t('common.undo')} disabled={!canUndo} onPress={undo} />
-        <IconButton
-          icon="eraser"
-          label={t('diagrams.sketch.clear')}
-          disabled={isBlankSketch(sketch)}
-          onPress={() => change({ ...emptySketch, road: sketch.road })}
-        />
-        <Button label={t('common.done')} compact onPress={onDone} />
-      </View>
+      <AppText role="heading" variant="heading" style={styles.title}>
+        {t('diagrams.sketch.title')}
+      </AppText>
       <SketchCanvas sketch={sketch} side={side} selected={selected} onSelect={setSelected} onChange={change} />
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.tools}>
         {isFull(sketch) && <Banner variant="warning" message={t('diagrams.sketch.full', { limit: MAX_STROKES })} />}
@@ -78,18 +69,24 @@ export function SketchEditor({ history: { sketch, change, canUndo, undo }, vehic
         />
         <CarButtons sketch={sketch} car={car} onChange={change} />
       </ScrollView>
+      <Rule />
+      <View style={styles.bar}>
+        <IconButton icon="undo" label={t('common.undo')} disabled={!canUndo} onPress={undo} />
+        <IconButton
+          icon="eraser"
+          label={t('diagrams.sketch.clear')}
+          disabled={isBlankSketch(sketch)}
+          onPress={() => change({ ...emptySketch, road: sketch.road })}
+        />
+        <Button label={t('common.done')} onPress={onDone} style={styles.done} />
+      </View>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.xs,
-    paddingHorizontal: spacing.gutter,
-    paddingVertical: spacing.md,
-  },
-  title: { flex: 1 },
-  tools: { gap: spacing.sm, padding: spacing.gutter, paddingTop: spacing.sm },
+  title: { paddingHorizontal: spacing.gutter, paddingTop: 20, paddingBottom: spacing.md },
+  tools: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingTop: spacing.sm, paddingBottom: spacing.md },
+  bar: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, padding: spacing.sm },
+  done: { flex: 1, marginHorizontal: spacing.sm },
 });
