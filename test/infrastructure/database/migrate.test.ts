@@ -7,7 +7,7 @@ import { getTableConfig, SQLiteTable } from 'drizzle-orm/sqlite-core';
 import { MIGRATIONS } from '@/src/infrastructure/database/migrate';
 import { createVaultSession } from '@/src/infrastructure/vault/VaultSession';
 import { fileNames } from '@/test/faults/leaks';
-import { vaultState } from '@/test/faults/vaultState';
+import { vaultState } from '@/test/support/vaultState';
 import { openTestVault } from '@/test/support/testVault';
 import { rebuildOfVehicles, storePaperedVehicle } from '@/test/support/vaultRows';
 

@@ -4,7 +4,8 @@ import { vehicles } from '@/src/features/vehicles/data/tables';
 import { keyAlias, vaultFolder } from '@/src/infrastructure/vault/vaultFolders';
 import { createVaultSession } from '@/src/infrastructure/vault/VaultSession';
 import { fileNames } from '@/test/faults/leaks';
-import { stateAfterRelaunch, vaultState } from '@/test/faults/vaultState';
+import { stateAfterRelaunch } from '@/test/faults/vaultState';
+import { vaultState } from '@/test/support/vaultState';
 import { freshPhone, openTestVault } from '@/test/support/testVault';
 import { storePaperedVehicle } from '@/test/support/vaultRows';
 
