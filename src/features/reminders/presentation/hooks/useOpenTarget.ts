@@ -15,7 +15,8 @@ export function useOpenTarget() {
 
   /** On top, so that a half-filled form beneath is kept. A record that is open already is not opened twice. */
   function show<Name extends 'DocumentForm' | 'ReportWizard'>(name: Name, params: StackRoutes[Name]) {
-    const { routes, index } = navigation.getState();
+    // There is no state until the first navigation.
+    const { routes, index } = navigation.getState() ?? { routes: [], index: 0 };
     const place = routes.findIndex(
       (route) => route.name === name && JSON.stringify(route.params) === JSON.stringify(params),
     );

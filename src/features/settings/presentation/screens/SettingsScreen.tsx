@@ -5,6 +5,7 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import { TitleHeader } from '@/components/ui/TitleHeader';
 import { BackupGroup } from '@/src/features/backup/presentation/components/BackupGroup';
+import { TransferGroup } from '@/src/features/transfer/presentation/components/TransferGroup';
 import { useLocalizer } from '@/src/infrastructure/localization/useLocalizer';
 import { useAppNavigation } from '@/src/infrastructure/navigation/useAppNavigation';
 
@@ -31,6 +32,7 @@ export function SettingsScreen() {
             <ReminderSettings settings={settings} />
             <GeneralSettings settings={settings} />
             <BackupGroup />
+            <TransferGroup />
             <RowGroup title={t('settings.groups.support')}>
               <Row icon="lifebuoy" tone="green" title={t('help.title')} onPress={() => navigation.navigate('Help')} />
               <Row
