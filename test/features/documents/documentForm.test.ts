@@ -54,6 +54,9 @@ test('a renewal keeps insurer, number, phone and reminder, and starts when the o
 test('a renewal’s dates must follow the old one’s and each other', () => {
   const renewal = { ...renewalInput(policy, '2027-03-01'), expiresOn: '2027-09-14' };
   expect(problems(renewal, policy)).toEqual([]);
+  expect(problems({ ...blank('insurance'), startsOn: '2027-03-15' }, policy)).toEqual([
+    'expiresOn: renewalNeedsExpiry',
+  ]);
   expect(problems({ ...renewal, expiresOn: null }, policy)).toEqual(['expiresOn: renewalNeedsExpiry']);
   expect(problems({ ...renewal, expiresOn: '2027-03-14' }, policy)).toEqual(['expiresOn: expiresBeforeStart']);
   expect(problems({ ...renewal, startsOn: '2026-03-15' }, policy)).toEqual(['startsOn: startsTooEarly']);

@@ -48,10 +48,10 @@ export const documentSchema = (previous?: Pick<DocumentDetails, 'startsOn' | 'is
       rule(
         'number',
         'documents.form.blank',
-        ({ type, number, issuer, claimsPhone, issuedOn, expiresOn, images }) =>
+        ({ type, number, issuer, claimsPhone, issuedOn, startsOn, expiresOn, images }) =>
           type === 'license' ||
           type === 'other' ||
-          [number, issuer, claimsPhone, issuedOn, expiresOn, ...images].some(Boolean),
+          [number, issuer, claimsPhone, issuedOn, startsOn, expiresOn, ...images].some(Boolean),
       ),
       rule('expiresOn', 'documents.form.expiresBeforeIssue', ({ issuedOn, expiresOn }) => inOrder(issuedOn, expiresOn)),
       rule('expiresOn', 'documents.form.expiresBeforeStart', ({ startsOn, expiresOn }) => inOrder(startsOn, expiresOn)),

@@ -21,7 +21,7 @@ export function VaultScreen() {
 
   return (
     <Screen
-      scroll={!hasVehicles}
+      scroll={!hasVehicles && !query.isLoading}
       header={
         <TitleHeader
           title={t('shell.tabs.vault')}
