@@ -13,6 +13,7 @@ import { dayOf, instantOn, plusDays } from '@/src/shared/day';
 import { DRIVER, GARAGE } from './garage';
 import { insertHistory } from './history';
 import { prepareLicense, preparePaper } from './papers';
+import { addSampleReports } from './reports';
 
 const DAYS_IN_USE = 740;
 
@@ -41,6 +42,7 @@ async function fillVault(context: VaultContext) {
       await setImages(sql, 'documentId', row.id, images);
     }
   });
+  await addSampleReports(context);
   // Whoever set these reminders has been asked already.
   system.permissions.set('notifications', 'granted');
 }

@@ -83,6 +83,34 @@ test('a report is deleted by a swipe or its button, after a question', async ({ 
   await expect(listedReport(page, 'Draft')).toHaveCount(1);
 });
 
+test('a shared report stays shared while it is only looked at, and an edit makes it a draft', async ({
+  page,
+  phone,
+}) => {
+  await phone.open({ sample: true });
+  await phone.unlock();
+  await openReport(page, '(sample), Ready');
+  await press(page, 'Preview PDF');
+  await press(page, 'Share');
+  await phone.answer('Cancel');
+  await press(page, 'Done');
+
+  await openReport(page, '(sample), Shared');
+  for (const step of ['Scene', 'People', 'Photos', 'Review', 'Notes'] as const) {
+    await goToStep(page, step);
+    if (step === 'Photos') await captionPhoto(page, 1, 'Junction, looking north');
+  }
+  await press(page, 'Close');
+
+  await openReport(page, '(sample), Shared');
+  await press(page, 'Later, from your insurer');
+  await fillIn(page, { 'Claim number': 'C-90210' });
+  await goToStep(page, 'Review');
+  await expect(page.getByText('Last shared')).toBeVisible();
+  await press(page, 'Close');
+  await expect(listedReport(page, '4th Avenue (sample), Draft')).toBeVisible();
+});
+
 test('photos: the camera on any step, the shot list, and reordering by button and by drag', async ({ page, phone }) => {
   await phone.open();
   await phone.unlock();

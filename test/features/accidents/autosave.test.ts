@@ -165,6 +165,16 @@ test('a change made as the app locks is stored after the next unlock', async () 
   expect(await stored()).toMatchObject({ lat: 37.80437, lng: -122.27111, includeGps: false });
 });
 
+test('a position that arrives after the wizard closed changes nothing', async () => {
+  const { app, id, stored } = await newReport();
+  const draft = await openDraft(app, id);
+  const locating = draft.takePosition();
+  draft.close();
+  await locating;
+  await nextTurn();
+  expect((await stored()).lat).toBeNull();
+});
+
 test('naming an injured person answers "Is anyone hurt?"', async () => {
   const { app, id, stored } = await newReport();
   const draft = await openDraft(app, id);

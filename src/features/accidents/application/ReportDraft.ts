@@ -41,7 +41,7 @@ export function createReportDraft({ device, session }: Services, report: Report,
 
   contentRows(report).forEach(autosave.noteStored);
   adoptPhotos(report.photos);
-  form.subscribe({
+  const stopSaving = form.subscribe({
     formState: { values: true },
     callback({ name, values }) {
       // A report must not name an injured person and say that nobody was hurt.
@@ -62,6 +62,8 @@ export function createReportDraft({ device, session }: Services, report: Report,
     gps,
     fill,
     adoptPhotos,
+    /** A position that arrives after this is dropped: the report may be open again, as another draft. */
+    close: stopSaving,
     async goTo(next: Step) {
       // Another step would hide the entry that needs shortening.
       if (autosave.refused.get() > 0) return void form.trigger(undefined, { shouldFocus: true });

@@ -13,8 +13,15 @@ export function useReportDraft(report: Report): ReportDraft {
   const services = useServices();
   const refreshReports = useRefreshReports();
   const form = useScreenForm(contentSchema, fieldsOf(contentSchema, report));
-  // Other screens read the report again when the wizard closes, not on each keystroke.
-  const draft = useKept('draft', () => createReportDraft(services, report, form), refreshReports);
+  const draft = useKept(
+    'draft',
+    () => createReportDraft(services, report, form),
+    ({ close }) => {
+      close();
+      // Other screens read the report again now, not on each keystroke.
+      refreshReports();
+    },
+  );
   useEffect(() => draft.adoptPhotos(report.photos), [draft, report.photos]);
   return draft;
 }

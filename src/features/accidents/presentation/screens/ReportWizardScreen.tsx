@@ -1,7 +1,4 @@
-import { BarHeader } from '@/components/ui/BarHeader';
-import { QueryView } from '@/components/ui/QueryView';
-import { Screen } from '@/components/ui/Screen';
-import { useLocalizer } from '@/src/infrastructure/localization/useLocalizer';
+import { WhenLoaded } from '@/components/ui/WhenLoaded';
 import type { ScreenProps } from '@/src/infrastructure/navigation/routes';
 
 import { useReportQuery } from '../../application/reportsApi';
@@ -9,15 +6,13 @@ import { Wizard } from '../components/Wizard';
 import { useOwnPapers } from '../hooks/useOwnPapers';
 
 export function ReportWizardScreen({ route }: ScreenProps<'ReportWizard'>) {
-  const { t } = useLocalizer();
   // Asked for first, so that the vehicles are there when Scene is drawn.
   useOwnPapers();
-  const query = useReportQuery(route.params.reportId);
-  const report = query.currentData;
-  if (report) return <Wizard key={report.id} report={report} />;
+  // `data` would still be the last report after this route is given another id.
+  const { currentData, error, refetch } = useReportQuery(route.params.reportId);
   return (
-    <Screen header={<BarHeader title={t('accidents.wizard.title')} leading="close" />}>
-      <QueryView query={query}>{() => null}</QueryView>
-    </Screen>
+    <WhenLoaded title="accidents.wizard.title" query={{ data: currentData, error, refetch }}>
+      {(report) => <Wizard key={report.id} report={report} />}
+    </WhenLoaded>
   );
 }
