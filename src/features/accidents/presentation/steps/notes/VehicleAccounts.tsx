@@ -76,4 +76,5 @@ function VehicleAccount({ control, vehicle, title }: ControlProps & { vehicle: n
   );
 }
 
-const styles = StyleSheet.create({ card: { paddingVertical: spacing.xs } });
+// A fold pulls itself up towards the field above it.
+const styles = StyleSheet.create({ card: { paddingTop: spacing.md, paddingBottom: spacing.xs } });

@@ -1,9 +1,6 @@
-import { StyleSheet, View } from 'react-native';
-
 import { Fold } from '@/components/ui/Fold';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { useLocalizer } from '@/src/infrastructure/localization/useLocalizer';
-import { spacing } from '@/src/infrastructure/theme/tokens';
 
 import { AnswersFold } from '../../components/AnswersFold';
 import { StepIntro } from '../../components/StepIntro';
@@ -24,17 +21,13 @@ export function PeopleStep({ draft }: DraftProps) {
       <SectionHeading title={t('accidents.witnesses.heading')} />
       <PartyCards draft={draft} list="witnesses" />
       <SectionHeading title={t('accidents.me.heading')} />
-      <View style={styles.folds}>
-        <MyDetails draft={draft} />
-        <Fold label={t('accidents.passengers.heading')} open={anyoneHurt || passengers.length > 0}>
-          <PartyCards draft={draft} list="passengers" />
-        </Fold>
-        <AnswersFold control={control} label={t('accidents.otherProperty')} names={['propertyDamage']}>
-          <TextFields control={control} names={['propertyDamage']} />
-        </AnswersFold>
-      </View>
+      <MyDetails draft={draft} />
+      <Fold label={t('accidents.passengers.heading')} open={anyoneHurt || passengers.length > 0}>
+        <PartyCards draft={draft} list="passengers" />
+      </Fold>
+      <AnswersFold control={control} label={t('accidents.otherProperty')} names={['propertyDamage']}>
+        <TextFields control={control} names={['propertyDamage']} />
+      </AnswersFold>
     </>
   );
 }
-
-const styles = StyleSheet.create({ folds: { gap: spacing.xs } });

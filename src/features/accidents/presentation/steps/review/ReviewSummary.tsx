@@ -26,10 +26,10 @@ export function ReviewSummary({ draft }: DraftProps) {
   });
   const vehicle = report.ownPlate.trim() || excerpt(report.ownVehicle) || t('accidents.review.noVehicle');
   const hurt = anyoneHurt === null ? 'hurtUnanswered' : anyoneHurt ? 'someoneHurt' : 'nobodyHurt';
+  const attendance = policeAttended !== null && t(`accidents.review.${policeAttended ? 'police' : 'noPolice'}`);
   const circumstances = dotted(
     roadCondition && t('accidents.review.road', { condition: t(`accidents.road.${roadCondition}`) }),
-    policeAttended !== null && t(policeAttended ? 'accidents.review.police' : 'accidents.review.noPolice'),
-    policeReportNo && t('accidents.review.policeReport', { number: policeReportNo }),
+    policeReportNo ? t('accidents.review.policeReport', { number: policeReportNo }) : attendance,
   );
 
   return (

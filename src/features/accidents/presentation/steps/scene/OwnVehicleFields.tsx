@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { View } from 'react-native';
 
 import { FieldFrame } from '@/components/form/FieldFrame';
 import { AppText } from '@/components/ui/AppText';
@@ -59,7 +58,7 @@ export function OwnVehicleFields({ draft }: DraftProps) {
   }
 
   return (
-    <View>
+    <>
       <FieldFrame label={t('accidents.own.label')}>
         <ChoiceChips label={t('accidents.own.label')} options={options} value={chosen} onChange={choose} />
         {!!vehicleId && <CopySummary control={control} policy={policyOn(papers, vehicleId, day)} day={day} />}
@@ -67,7 +66,7 @@ export function OwnVehicleFields({ draft }: DraftProps) {
       <Fold label={t('accidents.own.details')} open={rental}>
         <TextFields control={control} names={FIELDS} />
       </Fold>
-    </View>
+    </>
   );
 }
 
