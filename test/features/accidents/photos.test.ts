@@ -154,9 +154,10 @@ describe('after Android destroyed the app', () => {
     expect(leakingFiles(app.phone.folder)).toEqual([]);
   });
 
-  test('a photo taken for something else goes into no report', async () => {
+  test('a photo taken for something else goes into no report, and is removed', async () => {
     const { app, id } = await newReport();
     await addPhotos(app, id, 'finished picking');
     expect(await claimRecoveredPhotos(await relaunchWithPendingPhoto(app))).toEqual([]);
+    expect(leakingFiles(app.phone.folder)).toEqual([]);
   });
 });

@@ -1,5 +1,5 @@
 import { pickImages, type PhotoSource } from '@/src/features/images/application/pickImages';
-import { takeRecoveredPhotos } from '@/src/features/images/application/recoveredPhotos';
+import { discardRecoveredPhotos, takeRecoveredPhotos } from '@/src/features/images/application/recoveredPhotos';
 import { sealImage } from '@/src/features/images/application/sealImage';
 import type { PickedImage } from '@/src/infrastructure/device/media';
 import { removeFilesWithoutRow } from '@/src/infrastructure/vault/fileCleanup';
@@ -41,7 +41,10 @@ export async function pickPhotos(
 export async function claimRecoveredPhotos({ device, session }: Services): Promise<IncomingPhoto[]> {
   const vault = await session.vault();
   const target = await vault.read(findAwaitingReport);
-  if (!target) return [];
+  if (!target) {
+    await discardRecoveredPhotos(device);
+    return [];
+  }
   await vault.write(stopAwaitingPhotos).catch(ignore);
   return (await takeRecoveredPhotos(device)).map((picked) => ({ ...target, picked }));
 }
