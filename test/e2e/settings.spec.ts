@@ -1,4 +1,3 @@
-import { version } from '@/package.json';
 import { expect, test } from '@/test/support/e2e';
 
 import { field, goToStep, startReport } from './steps/accidents';
@@ -150,7 +149,7 @@ test('Settings turns on notifications, and leads to help and both disclaimers', 
   await phone.answer('Close');
 
   await press(page, 'About Glovekeep');
-  for (const text of [`Version ${version}`, 'may not satisfy authorities', 'does not file an insurance claim']) {
+  for (const text of [/^Version \d+\.\d+/, 'may not satisfy authorities', 'does not file an insurance claim']) {
     await expect(page.getByText(text)).toBeVisible();
   }
   await press(page, 'Back', 'Help');

@@ -2,10 +2,10 @@ import { deleteAllData } from '@/src/features/settings/application/deleteAllData
 import { isTyped } from '@/src/features/settings/domain/typedConfirmation';
 import { FOLLOW_THE_PHONE, readPreferences, writePreferences } from '@/src/infrastructure/preferences/preferences';
 import { fileNames } from '@/test/faults/leaks';
-import { vaultState } from '@/test/faults/vaultState';
 import { unlock } from '@/test/features/reminders/unlock';
 import { sealPhoto, storeDocument, storeVehicle } from '@/test/features/vehicles/garageSteps';
 import { openTestVault } from '@/test/support/testVault';
+import { vaultState } from '@/test/support/vaultState';
 
 const CHOSEN = { scheme: 'dark', language: 'tr' };
 
