@@ -94,7 +94,7 @@ test('a service with a receipt survives bad input, a lock and full storage, and 
   const services = button(page, /^(Oil change|Brakes), /);
   await expect(services).toHaveText([/Oil change.*\$1,234\.56/, /Brakes.*€9\.99/]);
   await expect(services.first()).toHaveAccessibleName(/with receipt$/);
-  await expect(button(page, /^Spent on service/)).toContainText('$1,234.56 · €9.99');
+  await expect(button(page, /^Spent on service/)).toHaveAccessibleName(/\$1,234\.56, Also €9\.99/);
 
   await services.first().click();
   await expect(field(page, 'Shop')).toHaveValue('Mill Road Garage');

@@ -40,11 +40,11 @@ export const spentIn = (period: string, currency: string, spending: MonthlySpend
     spending.filter(({ month }) => month.startsWith(period)),
   );
 
-/** One total for each currency, the most used first. Currencies are never added to each other. */
-export function totalsOf(amounts: Money[]): Money[] {
+/** One total for each currency, the most used first, or in a tie the local one. They are never added to each other. */
+export function totalsOf(amounts: Money[], local?: string): Money[] {
   const uses = (currency: string) => amounts.filter((amount) => amount.currency === currency).length;
   return [...new Set(amounts.map(({ currency }) => currency))]
-    .sort((a, b) => uses(b) - uses(a))
+    .sort((a, b) => uses(b) - uses(a) || Number(b === local) - Number(a === local))
     .map((currency) => sumIn(currency, amounts));
 }
 

@@ -10,11 +10,12 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import { ToggleRow } from '@/components/ui/ToggleRow';
 import { EmptySection } from '@/src/features/maintenance/presentation/components/EmptySection';
-import { dotted, odometerText } from '@/src/features/maintenance/presentation/wording';
+import { odometerText } from '@/src/features/maintenance/presentation/wording';
 import { vehicleTitle } from '@/src/features/vehicles/domain/Vehicle';
 import { vehicleLook } from '@/src/features/vehicles/presentation/vehicleLook';
 import { useLocalizer } from '@/src/infrastructure/localization/useLocalizer';
 import type { ScreenProps } from '@/src/infrastructure/navigation/routes';
+import { dotted } from '@/src/shared/dotted';
 
 import { useHistoryOutlineQuery } from '../../application/historyApi';
 import { DEFAULT_PARTS, HISTORY_PARTS } from '../../domain/History';

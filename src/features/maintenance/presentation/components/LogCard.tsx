@@ -3,10 +3,11 @@ import { ListCard } from '@/components/ui/ListCard';
 import { useLocalizer } from '@/src/infrastructure/localization/useLocalizer';
 import { useAppNavigation } from '@/src/infrastructure/navigation/useAppNavigation';
 import type { DistanceUnit } from '@/src/shared/distance';
+import { dotted } from '@/src/shared/dotted';
 
 import type { ListedReading, LogRow } from '../../application/logApi';
 import { ENTRY_LOOKS } from '../serviceLook';
-import { costText, dotted, economyText, odometerText, quantityText, spoken } from '../wording';
+import { costText, economyText, odometerText, quantityText, spoken } from '../wording';
 import { Amount } from './Amount';
 import { ServiceItem } from './ServiceItem';
 

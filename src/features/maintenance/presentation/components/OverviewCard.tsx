@@ -7,17 +7,18 @@ import type { Vehicle } from '@/src/features/vehicles/domain/Vehicle';
 import { useLocalizer } from '@/src/infrastructure/localization/useLocalizer';
 import { useToday } from '@/src/infrastructure/localization/useToday';
 import { useAppNavigation } from '@/src/infrastructure/navigation/useAppNavigation';
+import { dotted } from '@/src/shared/dotted';
 
 import { useMaintenanceOverviewQuery } from '../../application/statisticsApi';
 import { lastTwelveMonths, spentIn, totalsOf } from '../../domain/spending';
 import { BarChart } from '../charts/BarChart';
 import { MileageChart } from '../charts/MileageChart';
-import { dotted, spoken } from '../wording';
+import { spoken } from '../wording';
 import { Figure } from './Figure';
 
 /** The last twelve months at a glance, which leads to the statistics. Draws nothing until there is something to chart. */
 export function OverviewCard({ vehicle, section }: { vehicle: Vehicle; section: 'service' | 'mileage' }) {
-  const { t, format } = useLocalizer();
+  const { t, format, region } = useLocalizer();
   const today = useToday();
   const { currentData: overview } = useMaintenanceOverviewQuery({ vehicleId: vehicle.id, today });
   if (!overview) return null;
@@ -36,19 +37,23 @@ export function OverviewCard({ vehicle, section }: { vehicle: Vehicle; section: 
     );
   }
 
-  const totals = totalsOf(overview.service);
-  const currency = totals[0]?.currency;
-  if (!currency) return null;
+  const [total, ...foreign] = totalsOf(overview.service, region.currency);
+  if (!total) return null;
   const bars = lastTwelveMonths(today).map((month) => ({
     key: month,
     label: format.month(month, 'narrow'),
-    parts: [spentIn(month, currency, overview.service).minor],
+    parts: [spentIn(month, total.currency, overview.service).minor],
   }));
   return (
     <Teaser
       vehicleId={vehicle.id}
       label={t('maintenance.statistics.spentOnService')}
-      value={dotted(...totals.map(format.money))}
+      value={format.money(total)}
+      note={
+        foreign.length > 0
+          ? t('maintenance.statistics.alsoSpent', { amounts: dotted(...foreign.map(format.money)) })
+          : ''
+      }
     >
       <BarChart bars={bars} colors={['accent']} height={CHART_HEIGHT} />
     </Teaser>
@@ -61,20 +66,21 @@ interface TeaserProps {
   vehicleId: string;
   label: string;
   value: string;
+  note?: string;
   children: ReactNode;
 }
 
-function Teaser({ vehicleId, label, value, children }: TeaserProps) {
+function Teaser({ vehicleId, label, value, note = '', children }: TeaserProps) {
   const { t } = useLocalizer();
   const navigation = useAppNavigation();
   return (
     <Card
-      label={spoken(label, value, t('maintenance.statistics.title'))}
+      label={spoken(label, value, note, t('maintenance.statistics.title'))}
       onPress={() => navigation.navigate('Statistics', { vehicleId })}
     >
       <View style={styles.head}>
         <View style={styles.figure}>
-          <Figure label={label} value={value} />
+          <Figure label={label} value={value} note={note} />
         </View>
         <Icon name="chevron-right" size={20} color="secondary" />
       </View>

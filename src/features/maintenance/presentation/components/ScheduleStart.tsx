@@ -8,11 +8,12 @@ import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import type { Vehicle } from '@/src/features/vehicles/domain/Vehicle';
 import { useLocalizer } from '@/src/infrastructure/localization/useLocalizer';
+import { dotted } from '@/src/shared/dotted';
 
 import { useLastServiceOfTypeQuery } from '../../application/schedulesApi';
 import type { scheduleSchema } from '../../domain/scheduleForm';
 import { serviceLook } from '../serviceLook';
-import { dotted, odometerText } from '../wording';
+import { odometerText } from '../wording';
 
 type Schema = ReturnType<typeof scheduleSchema>;
 

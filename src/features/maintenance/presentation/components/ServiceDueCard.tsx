@@ -2,6 +2,7 @@ import { ListCard } from '@/components/ui/ListCard';
 import { vehicleTitle } from '@/src/features/vehicles/domain/Vehicle';
 import { useLocalizer } from '@/src/infrastructure/localization/useLocalizer';
 import { useToday } from '@/src/infrastructure/localization/useToday';
+import { dotted } from '@/src/shared/dotted';
 
 import { useDueServicesQuery } from '../../application/schedulesApi';
 import { mostPressingFirst, needsAttention } from '../../domain/due';

@@ -3,10 +3,11 @@ import type { Row } from '@/components/ui/Row';
 import { useLocalizer } from '@/src/infrastructure/localization/useLocalizer';
 import { useAppNavigation } from '@/src/infrastructure/navigation/useAppNavigation';
 import type { DistanceUnit } from '@/src/shared/distance';
+import { dotted } from '@/src/shared/dotted';
 
 import type { ListedService } from '../../domain/LogEntry';
 import { serviceLook } from '../serviceLook';
-import { costText, dotted, odometerText, spoken } from '../wording';
+import { costText, odometerText, spoken } from '../wording';
 import { Amount } from './Amount';
 
 interface ServiceItemProps {

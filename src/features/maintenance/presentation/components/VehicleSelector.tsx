@@ -9,9 +9,10 @@ import { VehiclePickerSheet } from '@/src/features/vehicles/presentation/compone
 import { vehicleLook } from '@/src/features/vehicles/presentation/vehicleLook';
 import { useLocalizer } from '@/src/infrastructure/localization/useLocalizer';
 import { spacing } from '@/src/infrastructure/theme/tokens';
+import { dotted } from '@/src/shared/dotted';
 
 import { useCurrentMileageQuery } from '../../application/mileageApi';
-import { dotted, odometerText, spoken } from '../wording';
+import { odometerText, spoken } from '../wording';
 
 interface VehicleSelectorProps {
   vehicles: Vehicle[];

@@ -62,8 +62,8 @@ interface ChartsProps {
 }
 
 function Charts({ statistics, today, chosen, onChoose }: ChartsProps) {
-  const { t } = useLocalizer();
-  const totals = totalsOf([...statistics.service, ...statistics.fuel]);
+  const { t, region } = useLocalizer();
+  const totals = totalsOf([...statistics.service, ...statistics.fuel], region.currency);
   const total = totals.find(({ currency }) => currency === chosen) ?? totals[0];
   const hasTrend = statistics.trend.points.length > 1;
 

@@ -263,5 +263,6 @@ export const maintenance: Strings['maintenance'] = {
       title: 'Noch nichts auszuwerten',
       message: 'Diagramme erscheinen, sobald es in diesem Zeitraum Kosten oder zwei Tachostände gibt.',
     },
+    alsoSpent: 'Außerdem %{amounts}',
   },
 };

@@ -260,5 +260,6 @@ export const maintenance = {
       title: 'Nothing to chart yet',
       message: 'Charts appear once this period has a cost or two odometer readings.',
     },
+    alsoSpent: 'Also %{amounts}',
   },
 };

@@ -263,5 +263,6 @@ export const maintenance: Strings['maintenance'] = {
       title: 'Aún no hay datos',
       message: 'Los gráficos aparecen cuando el periodo tiene un costo o dos lecturas del odómetro.',
     },
+    alsoSpent: 'Además, %{amounts}',
   },
 };

@@ -263,5 +263,6 @@ export const maintenance: Strings['maintenance'] = {
       title: 'Henüz gösterilecek veri yok',
       message: 'Bu dönemde bir tutar veya iki kilometre kaydı olduğunda grafikler görünür.',
     },
+    alsoSpent: 'Ayrıca %{amounts}',
   },
 };
