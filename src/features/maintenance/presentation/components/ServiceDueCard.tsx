@@ -9,7 +9,6 @@ import { mostPressingFirst, needsAttention } from '../../domain/due';
 import { standingText } from '../dueWording';
 import { useOpenMaintenance } from '../hooks/useOpenMaintenance';
 import { serviceLook } from '../serviceLook';
-import { dotted } from '../wording';
 import { DueChip } from './DueChip';
 
 /** The most pressing service of any vehicle. Draws nothing while none is due soon. */
