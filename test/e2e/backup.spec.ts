@@ -121,6 +121,7 @@ test('a backup meets the lock at each step, and the death of the app', async ({ 
     await phone.unlock();
     await shows(phone, 'Glovekeep locked before it was done');
     await press(phone, 'Continue');
+    await phone.approve();
   }
   await phone.open({ sample: true });
   await phone.unlock();

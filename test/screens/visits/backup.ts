@@ -21,6 +21,7 @@ export const backupTour: Tour = async ({ page, phone, t, button, see }) => {
 
   await button(t('backup.restore.confirm')).click();
   await button(t('common.done')).click();
+  await page.getByRole('tab', { name: t('shell.tabs.settings') }).click();
   await button(t('backup.start')).click();
   await phone.approve();
   await button(t('backup.passphrase.suggest')).click();

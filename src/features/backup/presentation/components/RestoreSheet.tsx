@@ -8,6 +8,7 @@ import { useAuthenticate } from '@/src/features/lock/presentation/hooks/useLock'
 import { useNotificationPermission } from '@/src/features/reminders/presentation/hooks/useNotificationPermission';
 import { useDevice } from '@/src/infrastructure/device/DeviceContext';
 import { useLocalizer } from '@/src/infrastructure/localization/useLocalizer';
+import { message } from '@/src/shared/fieldRules';
 
 import type { RestoreFlow } from '../../application/RestoreFlow';
 import { knownPassphraseSchema } from '../../domain/passphrase';
@@ -17,6 +18,8 @@ import { Outcome } from './Outcome';
 import { PassphraseField } from './PassphraseField';
 import { StepSheet, type StepView } from './StepSheet';
 import { Working } from './Working';
+
+const BESIDE_THE_FIELD = message('backup.problems.wrongPassphrase');
 
 export function RestoreSheet({ flow, onEnd }: { flow: RestoreFlow; onEnd(): Promise<void> }) {
   const { t } = useLocalizer();
@@ -28,7 +31,12 @@ export function RestoreSheet({ flow, onEnd }: { flow: RestoreFlow; onEnd(): Prom
   const state = useSyncExternalStore(flow.state.subscribe, flow.state.get);
   const form = useFlowForm(flow, knownPassphraseSchema, { passphrase: '' });
   const [revealed, setRevealed] = useState(false);
-  const { file, contents, replacesRecords, restored, progress } = state;
+  const { file, contents, replacesRecords, restored, progress, problem } = state;
+
+  async function open({ passphrase }: { passphrase: string }) {
+    await flow.open(passphrase);
+    if (flow.state.get().problem?.key === BESIDE_THE_FIELD) form.setError('passphrase', { message: BESIDE_THE_FIELD });
+  }
 
   // Replacing a vault deletes it, so it is guarded as deleting all data is.
   const mayReplace = async () =>
@@ -75,8 +83,10 @@ export function RestoreSheet({ flow, onEnd }: { flow: RestoreFlow; onEnd(): Prom
         action: <Button icon="folder-open" label={t('backup.restore.pick')} onPress={flow.pick} />,
       };
     }
+    const pickAgain = (
+      <Button variant="outline" compact icon="folder-open" label={t('backup.restore.pickAgain')} onPress={flow.pick} />
+    );
     if (!contents) {
-      const open = form.handleSubmit(({ passphrase }) => void flow.open(passphrase));
       return {
         step: 1,
         body: (
@@ -90,16 +100,10 @@ export function RestoreSheet({ flow, onEnd }: { flow: RestoreFlow; onEnd(): Prom
               revealed={revealed}
               onReveal={setRevealed}
             />
-            <Button
-              variant="outline"
-              compact
-              icon="folder-open"
-              label={t('backup.restore.pickAgain')}
-              onPress={flow.pick}
-            />
+            {pickAgain}
           </>
         ),
-        action: <Button label={t('backup.restore.open')} onPress={open} />,
+        action: <Button label={t('backup.restore.open')} onPress={form.handleSubmit(open)} />,
       };
     }
     return {
@@ -108,6 +112,7 @@ export function RestoreSheet({ flow, onEnd }: { flow: RestoreFlow; onEnd(): Prom
         <>
           <FileCard {...file} contents={contents} />
           {replacesRecords && <Banner variant="warning" message={t('backup.replace.warning')} />}
+          {!!problem && pickAgain}
         </>
       ),
       action: <Button icon="backup-restore" label={t('backup.restore.confirm')} onPress={restore} />,
@@ -118,7 +123,7 @@ export function RestoreSheet({ flow, onEnd }: { flow: RestoreFlow; onEnd(): Prom
     <StepSheet
       title={t('backup.restore.title')}
       steps={[t('backup.steps.file'), t('backup.steps.unlock'), t('backup.steps.review')]}
-      problem={state.problem}
+      problem={problem?.key === BESIDE_THE_FIELD ? null : problem}
       onClose={close}
       {...view()}
     />

@@ -9,13 +9,15 @@ import { useLocalizer } from '@/src/infrastructure/localization/useLocalizer';
 import { useServices } from '@/src/infrastructure/vault/ServicesContext';
 import type { VaultTrouble } from '@/src/infrastructure/vault/Vault';
 
-/** Troubles that trying again may never mend. */
-const MAY_BE_LOST: VaultTrouble[] = ['keyMissing', 'wrongKey', 'recordsMissing', 'unreadable'];
+/** Troubles that trying again is unlikely to mend. */
+const LOST: VaultTrouble[] = ['keyMissing', 'wrongKey', 'recordsMissing'];
 
 export function VaultTroubleScreen({ trouble }: { trouble: VaultTrouble }) {
   const { t } = useLocalizer();
   const { session } = useServices();
   const confirm = useConfirm();
+  const isLost = LOST.includes(trouble);
+  const mayBeLost = trouble === 'unreadable';
 
   async function startFresh() {
     const confirmed = await confirm({
@@ -35,14 +37,11 @@ export function VaultTroubleScreen({ trouble }: { trouble: VaultTrouble }) {
         tone="amber"
         title={t(`lock.trouble.${trouble}.title`)}
         message={t(`lock.trouble.${trouble}.message`)}
-        action={{ label: t('common.retry'), onPress: session.open }}
       >
-        {MAY_BE_LOST.includes(trouble) && (
-          <>
-            <RestoreButton variant="outline" />
-            <Button variant="dangerText" label={t('lock.fresh.action')} onPress={startFresh} />
-          </>
-        )}
+        {isLost && <RestoreButton variant="primary" />}
+        <Button variant={isLost ? 'outline' : 'primary'} label={t('common.retry')} onPress={session.open} />
+        {mayBeLost && <RestoreButton variant="outline" />}
+        {(isLost || mayBeLost) && <Button variant="dangerText" label={t('lock.fresh.action')} onPress={startFresh} />}
       </EmptyState>
     </Screen>
   );
