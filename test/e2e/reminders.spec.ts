@@ -7,8 +7,9 @@ import { vehicleRow } from '@/test/support/vaultRows';
 
 import { addDocument, chip, fillDocument } from './steps/documents';
 import { press } from './steps/images';
+import { openTab } from './steps/maintenance';
 import { alertId, expectAlerts } from './steps/reminders';
-import { openTab, settingRow } from './steps/settings';
+import { settingRow } from './steps/settings';
 import { addVehicle, deleteVehicle, saveForm } from './steps/vehicles';
 
 const now = '2027-01-07T12:00';

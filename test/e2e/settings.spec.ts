@@ -3,8 +3,9 @@ import { expect, test } from '@/test/support/e2e';
 import { field, goToStep, startReport } from './steps/accidents';
 import { addDocument, chip } from './steps/documents';
 import { button, press } from './steps/images';
+import { openTab } from './steps/maintenance';
 import { alertId, expectAlerts } from './steps/reminders';
-import { chooseSetting, openTab, settingRow } from './steps/settings';
+import { chooseSetting, settingRow } from './steps/settings';
 import { addVehicle, fillFields, saveForm } from './steps/vehicles';
 
 const heading = (page, name) => page.getByRole('heading', { name, exact: true });

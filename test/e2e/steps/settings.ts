@@ -1,7 +1,5 @@
 import { expect, type Page } from '@playwright/test';
 
-export const openTab = (page: Page, name: string) => page.getByRole('tab', { name, exact: true }).click();
-
 /** Its name goes on with its present value. */
 export const settingRow = (page: Page, title: string) => page.getByRole('button', { name: new RegExp(`^${title}`) });
 

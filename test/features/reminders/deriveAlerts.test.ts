@@ -1,7 +1,7 @@
 import { DOCUMENT_TYPES } from '@/src/features/documents/domain/VaultDocument';
 import { readTarget } from '@/src/features/reminders/domain/AlertTarget';
 import { deriveAlerts } from '@/src/features/reminders/domain/deriveAlerts';
-import { whenAlertsCome } from '@/src/features/reminders/presentation/reminderWords';
+import { reasonForSilence, whenAlertsCome } from '@/src/features/reminders/presentation/reminderWords';
 import { LANGUAGES } from '@/src/infrastructure/localization/languages';
 import { dayOf } from '@/src/shared/day';
 import { holdsAny } from '@/test/faults/leaks';
@@ -99,4 +99,13 @@ test.each([
   [[], 'No alerts are left for this date'],
 ])('the form says when %j will alert', (days, words) => {
   expect(whenAlertsCome(days, '2027-01-07', english).replace(/\s/g, ' ')).toBe(words);
+});
+
+test('the form says why a document will not alert', () => {
+  expect([
+    reasonForSilence({ ...policy, remindEnabled: false }),
+    reasonForSilence(policy, undefined, { archivedAt: '2027-01-01T00:00:00.000Z' }),
+    reasonForSilence(policy, { startsOn: '2027-03-02' }, wagon),
+    reasonForSilence(policy, { startsOn: '2027-03-03' }, wagon),
+  ]).toEqual(['reminders.when.off', 'reminders.when.archived', 'reminders.when.renewed', null]);
 });

@@ -6,18 +6,16 @@ import { ToggleField } from '@/components/form/ToggleField';
 import { Card } from '@/components/ui/Card';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import type { DocumentInput } from '@/src/features/documents/domain/documentForm';
-import { coverGap } from '@/src/features/documents/domain/renewals';
 import type { VaultDocument } from '@/src/features/documents/domain/VaultDocument';
-import { isActive, type Vehicle } from '@/src/features/vehicles/domain/Vehicle';
+import type { Vehicle } from '@/src/features/vehicles/domain/Vehicle';
 import { useDevice } from '@/src/infrastructure/device/DeviceContext';
-import type { StringKey } from '@/src/infrastructure/localization/keys';
 import { useLocalizer } from '@/src/infrastructure/localization/useLocalizer';
 import { spacing } from '@/src/infrastructure/theme/tokens';
 import { dayOf } from '@/src/shared/day';
 
-import { alertDaysAfterSaving, LEAD_DAYS, type ReminderChoice } from '../../domain/alertDays';
+import { alertDaysAfterSaving, LEAD_DAYS } from '../../domain/alertDays';
 import { useNotificationPermission } from '../hooks/useNotificationPermission';
-import { whenAlertsCome } from '../reminderWords';
+import { reasonForSilence, whenAlertsCome } from '../reminderWords';
 import { NotificationBanner } from './NotificationBanner';
 
 interface ReminderCardProps {
@@ -26,13 +24,6 @@ interface ReminderCardProps {
   /** The document that renews this one. */
   renewal?: VaultDocument;
   vehicle?: Vehicle;
-}
-
-function reasonForSilence(chosen: ReminderChoice, renewal?: VaultDocument, vehicle?: Vehicle): StringKey | null {
-  if (!chosen.remindEnabled) return 'reminders.when.off';
-  if (!chosen.expiresOn) return 'reminders.when.noExpiry';
-  if (vehicle && !isActive(vehicle)) return 'reminders.when.archived';
-  return renewal && !coverGap(chosen, renewal) ? 'reminders.when.renewed' : null;
 }
 
 export function ReminderCard({ control, stored, renewal, vehicle }: ReminderCardProps) {
