@@ -65,7 +65,7 @@ export function exportCsv(logs: { vehicle: Vehicle; rows: HistoryRow[] }[], tran
     delimiter: sign === ',' ? ';' : ',',
     escapeFormulae: FORMULA,
     // Some spreadsheets split at every kind of separator, and would find a formula behind one.
-    quotes: (cell: unknown) => typeof cell === 'string' && /[,;\t]/.test(cell),
+    quotes: (cell: unknown) => typeof cell === 'string' && /[,;\t]\D/.test(cell),
   });
   return `${BYTE_ORDER_MARK}${table}\r\n`;
 }

@@ -28,10 +28,10 @@ export function openLogFile(bytes: Uint8Array): LogFile {
   const grid = readGrid(decode(bytes));
   const sections = sectionsOf(grid);
   const sectioned = readFuelio(sections) ?? readDrivvo(sections);
-  if (sectioned) return sectioned;
+  if (sectioned?.entries([]).length) return sectioned;
 
   const table = tableOf(grid);
-  if (table.rows.length === 0) throw new ProblemError('transfer.problems.empty');
+  if (sectioned || table.rows.length === 0) throw new ProblemError('transfer.problems.empty');
   const hasDates =
     table.headings.some(({ meaning }) => meaning === 'date') ||
     table.rows.slice(0, 100).some(({ cells }) => cells.some(looksLikeDate));

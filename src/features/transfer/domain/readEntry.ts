@@ -3,7 +3,7 @@ import type { Day } from '@/src/shared/day';
 import { TEXT_LIMITS } from '@/src/shared/fieldRules';
 
 import type { Answers, Questions } from './Answers';
-import { readOdometerCell, readQuantityCell } from './cells/numbers';
+import { bareNumber, readOdometerCell, readQuantityCell } from './cells/numbers';
 import { distanceUnitNamed, fuelUnitNamed, kindNamed, namesExpense } from './cells/words';
 import type { Conventions } from './conventions';
 import { type EntryCells, joined } from './formats/LogFile';
@@ -36,7 +36,7 @@ function readDay(value: string, { conventions, answers, questions }: Reader): { 
 function kindOf({ kind, work = '', quantity = '', fuelUnit, costs = [] }: EntryCells): EntryKind {
   if (kind) return kind;
   const named = kindNamed(work);
-  const isFuel = /[1-9]/.test(quantity) && (!work || (!!fuelUnit && !named && !kindMentionedIn(work)));
+  const isFuel = /[^0.,]/.test(bareNumber(quantity)) && (!work || (!!fuelUnit && !named && !kindMentionedIn(work)));
   if (named === 'fillUp' || isFuel) return 'fillUp';
   if (namesExpense(work)) return 'expense';
   return (work && named !== 'reading') || costs.some((cost) => /[1-9]/.test(cost)) ? 'service' : 'reading';

@@ -82,10 +82,18 @@ export function readHeading(cell: string): Heading {
   const unmarked = name.filter((word) => !isMark(word)).join('');
   // Pairs first, for "US gal".
   const fuelUnit = [...words.map((word, at) => word + (words[at + 1] ?? '?')), ...words].find(fuelUnitNamed);
-  const marks = { unit: words.find(distanceUnitNamed), fuelUnit, currency: words.find((word) => CURRENCY.test(word)) };
+  const marks = {
+    unit: words.findLast(distanceUnitNamed),
+    fuelUnit,
+    currency: words.find((word) => CURRENCY.test(word)),
+  };
   const heading = { text, key, rank: 0, ...marks };
 
   if (fuelUnit && PRICE_PER_UNIT.test(text)) return { ...heading, meaning: 'unitPrice' };
   if (fuelUnit && FUEL.test(unmarked)) return { ...heading, meaning: 'quantity' };
-  return { ...heading, ...(KNOWN.get(key) ?? (text.includes('/') && marks.unit ? undefined : KNOWN.get(unmarked))) };
+  const known = KNOWN.get(key) ?? KNOWN.get(unmarked);
+  // "Total km" and "Cost/mile" are no costs.
+  const measured = marks.unit ? 'odometer' : fuelUnit && 'quantity';
+  const fits = !measured || [measured, 'unitPrice', 'none'].includes(known?.meaning ?? '');
+  return fits ? { ...heading, ...known } : heading;
 }

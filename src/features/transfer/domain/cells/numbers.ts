@@ -41,8 +41,12 @@ function measure(number: Decimal | NumberTrouble, places: number, max: number, i
   return fits ? { value, mark: number.mark } : 'notANumber';
 }
 
-export const readOdometerCell = (cell?: string): Measure =>
-  measure(readThousands(bareNumber(cell)), 0, MAX_ODOMETER, distanceUnitNamed);
+export function readOdometerCell(cell?: string): Measure {
+  const text = bareNumber(cell);
+  // What a spreadsheet with decimal points leaves of 61.350.
+  if (/^[1-9]\d{0,2}[.,]\d[1-9](0{2,})?$/.test(text)) return 'notANumber';
+  return measure(readThousands(text), 0, MAX_ODOMETER, distanceUnitNamed);
+}
 
 export const readQuantityCell = (cell?: string): Measure =>
   measure(readFractional(bareNumber(cell)), 3, MAX_QUANTITY, fuelUnitNamed);

@@ -41,8 +41,9 @@ export function drivvoColumns({ headings, rows }: Table, part: DrivvoPart): (mea
   return (meaning) => {
     const place = placeOf(meaning);
     if (place === undefined) return [];
-    const again = nearestFirst.filter(({ at, key, meaning: other }) =>
-      at === place ? false : other === meaning || key.replace(/[23]$/, '') === headings[place]?.key,
+    const again = nearestFirst.filter(
+      ({ at, key, meaning: other }) =>
+        at !== place && key && (other === meaning || key.replace(/[23]$/, '') === headings[place]?.key),
     );
     return [place, ...again.map(({ at }) => at)];
   };

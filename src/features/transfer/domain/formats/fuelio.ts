@@ -68,7 +68,9 @@ export function readFuelio(sections: Section[]): LogFile | undefined {
   const odometer = [...log.headings, ...costs.headings].find(({ key }) => key === 'odo');
   if (!odometer) return undefined;
 
-  const about = (key: string) => cellsByKey(details)(details.rows[0], key);
+  const cell = cellsByKey(details);
+  const named = details.rows.find((row) => cell(row, 'name')) ?? details.rows[0];
+  const about = (key: string) => cell(named, key);
   const shared = {
     unit: DISTANCE_UNITS[code(about('distunit'))] ?? odometer.unit,
     vehicle: {

@@ -17,7 +17,7 @@ const spelledOut = (codes: string) =>
 export function readFuelly(table: Table): LogFile | undefined {
   const heading = (...keys: string[]) => table.headings.find(({ key }) => keys.includes(key));
   const holdsFuel = !!heading('fuelupdate');
-  if (!heading('carname') || !(holdsFuel || heading('subservicetypes'))) return undefined;
+  if (!heading('carname', 'dateadded') || !(holdsFuel || heading('subservicetypes'))) return undefined;
 
   const cell = cellsByKey(table);
   const quantity = table.headings.find(({ meaning }) => meaning === 'quantity');

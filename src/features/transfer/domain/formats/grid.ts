@@ -47,7 +47,7 @@ function separatorOf(text: string): string {
 }
 
 function tidy(cell: string): string {
-  const text = cell.trim();
+  const text = cell.replace(/\0+$/, '').trim();
   return text.startsWith("'") && FORMULA.test(text) ? text.slice(1) : text;
 }
 

@@ -23,6 +23,7 @@ function sourceOf({ headings }: Table): Source {
 function entriesOf({ headings, rows }: Table, columns: Column[]): EntryCells[] {
   const places = new Map(columns.map(({ role, index }) => [role, index]));
   const heading = (role: ColumnRole) => headings[places.get(role) ?? -1];
+  const isFuelLog = places.has('quantity') && !places.has('work');
   const costs = columns.filter(({ role }) => role === 'cost');
   // A value such as "42" means little in a note without its heading.
   const notes = columns
@@ -38,7 +39,7 @@ function entriesOf({ headings, rows }: Table, columns: Column[]): EntryCells[] {
       row,
       // An unquoted "1,234" has pushed every later cell under the wrong heading.
       skip: cells.length > headings.length ? { reason: 'extraCells' } : totalsSkip(cells, cell('date')),
-      kind: kindNamed(cell('kind')),
+      kind: kindNamed(cell('kind')) ?? (isFuelLog && /[1-9]/.test(cell('cost')) ? 'fillUp' : undefined),
       vehicle: { name: cell('vehicle'), plate: cell('plate') },
       date: cell('date'),
       odometer: cell('odometer'),

@@ -1,4 +1,5 @@
 import type { Heading } from '../cells/headings';
+import { readOdometerCell } from '../cells/numbers';
 import { looksLikeDate } from '../cells/spelledDays';
 import type { Column, ColumnRole } from './LogFile';
 import type { Table } from './tables';
@@ -8,7 +9,19 @@ export const SHARED_ROLES: (ColumnRole | null)[] = ['notes', 'cost', 'none'];
 
 export const EXTRA_FIELD = /^extrafield[_ ]?/i;
 
-type Filled = Heading & { index: number; example: string };
+const BARE_DISTANCE = /^(miles|meilen|millas|kms?|kilomet(er|re|ro)s?)$/;
+const SAMPLE_ROWS = 50;
+
+type Filled = Heading & { index: number; example: string; sample: string[] };
+
+/** Under a bare "Miles" stands either the odometer, which moves one way, or the length of each trip. */
+function goesUpAndDown(cells: string[]): boolean {
+  const values = cells
+    .map(readOdometerCell)
+    .flatMap((distance) => (typeof distance === 'string' ? [] : distance.value));
+  const steps = values.slice(1).map((value, at) => Math.sign(value - (values[at] ?? 0)));
+  return [1, -1].every((direction) => steps.filter((step) => step === direction).length > steps.length / 4);
+}
 
 function roleOf(column: Filled, all: Filled[]): ColumnRole | null {
   const { meaning, text, example } = column;
@@ -21,6 +34,7 @@ function roleOf(column: Filled, all: Filled[]): ColumnRole | null {
     return !has('date') && looksLikeDate(example) && isOnlyDate() ? 'date' : null;
   }
   if (meaning === 'notes' || meaning === 'none') return meaning;
+  if (BARE_DISTANCE.test(column.key) && goesUpAndDown(column.sample)) return null;
   const [surest] = named(meaning).sort((a, b) => a.rank - b.rank);
   // Beside "Cost", a "Total" may include the tax or be a running sum.
   if (meaning === 'cost' && named('cost').length > 1) return null;
@@ -35,6 +49,7 @@ export function columnsOf({ headings, rows }: Table): Column[] {
     .map((heading, index) => ({
       ...heading,
       index,
+      sample: rows.slice(0, SAMPLE_ROWS).map(({ cells }) => cells[index] ?? ''),
       example: rows.find(({ cells }) => cells[index])?.cells[index] ?? '',
     }))
     .filter(({ example }) => example);

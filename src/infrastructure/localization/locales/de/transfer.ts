@@ -173,7 +173,7 @@ export const transfer: Strings['transfer'] = {
     notUtf8: 'Diese Datei ist kein UTF-8-Text. Öffne sie in einer Tabellen-App und speichere sie als CSV UTF-8.',
     unreadable: 'Die Datei ließ sich nicht lesen. Speichere sie auf diesem Handy und versuche es erneut.',
     empty: 'Diese Datei hat keine Einträge. Exportiere sie erneut.',
-    noHistory: 'In dieser Datei steht kein Datum. Wähle eine CSV-Datei mit einem Datum in jeder Zeile.',
+    noHistory: 'In dieser Datei steht kein Datum. Wähle eine Datei als CSV UTF-8 mit einem Datum in jeder Zeile.',
     openQuote: 'In Zeile %{row} wird ein Anführungszeichen nicht geschlossen. Korrigiere es und versuche es erneut.',
     tooWide: 'Diese Datei hat mehr als %{limit} Spalten. Entferne die unnötigen.',
     nothingToExport: 'Es gibt noch keinen Service und keinen Tachostand zum Exportieren.',

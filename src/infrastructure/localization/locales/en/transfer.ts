@@ -171,7 +171,7 @@ export const transfer = {
     notUtf8: 'This file is not UTF-8 text. Open it in a spreadsheet and save it as CSV UTF-8.',
     unreadable: 'The file could not be read. Save it on this phone and try again.',
     empty: 'This file has no entries. Export it again.',
-    noHistory: 'No dates were found in this file. Choose a CSV file with a date in each row.',
+    noHistory: 'No dates were found in this file. Choose a CSV UTF-8 file with a date in each row.',
     openQuote: 'A quotation mark in row %{row} is never closed. Fix it and try again.',
     tooWide: 'This file has more than %{limit} columns. Remove those you don’t need.',
     nothingToExport: 'There is no service or mileage to export yet.',

@@ -173,7 +173,7 @@ export const transfer: Strings['transfer'] = {
     notUtf8: 'Este archivo no es texto UTF-8. Ábrelo en una hoja de cálculo y guárdalo como CSV UTF-8.',
     unreadable: 'No se pudo leer el archivo. Guárdalo en este teléfono y vuelve a intentarlo.',
     empty: 'Este archivo no tiene registros. Expórtalo de nuevo.',
-    noHistory: 'No hay fechas en este archivo. Elige un CSV con una fecha en cada fila.',
+    noHistory: 'No hay fechas en este archivo. Elige un CSV UTF-8 con una fecha en cada fila.',
     openQuote: 'Hay unas comillas sin cerrar en la fila %{row}. Corrígelas y vuelve a intentarlo.',
     tooWide: 'Este archivo tiene más de %{limit} columnas. Quita las que no necesites.',
     nothingToExport: 'Aún no hay servicios ni lecturas para exportar.',

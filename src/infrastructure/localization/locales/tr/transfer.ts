@@ -173,7 +173,7 @@ export const transfer: Strings['transfer'] = {
     notUtf8: 'Bu dosya UTF-8 metni değil. Bir tablo uygulamasında açıp CSV UTF-8 olarak kaydedin.',
     unreadable: 'Dosya okunamadı. Bu telefona kaydedip yeniden deneyin.',
     empty: 'Bu dosyada kayıt yok. Yeniden dışa aktarın.',
-    noHistory: 'Bu dosyada tarih bulunamadı. Her satırında tarih olan bir CSV dosyası seçin.',
+    noHistory: 'Bu dosyada tarih bulunamadı. Her satırında tarih olan bir CSV UTF-8 dosyası seçin.',
     openQuote: '%{row}. satırda kapatılmamış bir tırnak işareti var. Düzeltip yeniden deneyin.',
     tooWide: 'Bu dosyada %{limit} sütundan fazlası var. Gerekmeyenleri kaldırın.',
     nothingToExport: 'Henüz dışa aktarılacak servis veya kilometre kaydı yok.',
