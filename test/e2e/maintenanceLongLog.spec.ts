@@ -15,7 +15,7 @@ test('a long log scrolls to its oldest service with only a few rows drawn', asyn
   await startMaintenance(phone);
   await press(page, 'Import history');
   await phone.chooseFiles('Choose a file', { name: 'log.csv', mimeType: 'text/csv', buffer });
-  await press(page, `Import ${COUNT} entries`);
+  await press(page, `Import ${COUNT} entries`, 'View history');
 
   const jobs = button(page, /^Job \d+, /);
   await expect(jobs.first()).toHaveAccessibleName(/^Job 1, Jun 30, 2026/);
