@@ -19,6 +19,7 @@ export const pageStyles = css`
     -webkit-text-size-adjust: 100%;
   }
   body {
+    padding-right: 1px; /* A4 is no whole number of pixels wide, which would clip a border. */
     font-family: -apple-system, Roboto, 'Helvetica Neue', 'Noto Sans', Arial, sans-serif;
     font-size: 12.5px;
     font-variant-ligatures: no-common-ligatures;

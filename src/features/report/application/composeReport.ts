@@ -12,7 +12,7 @@ import { ProblemError } from '@/src/shared/problem';
 import { narrativeSection, policeSection, propertySection } from '../domain/accountSections';
 import { impactsSection, sketchSection } from '../domain/diagramSections';
 import { overview } from '../domain/overview';
-import { passengersSection, witnessesSection } from '../domain/peopleSections';
+import { peopleSection } from '../domain/peopleSections';
 import { photosSection, type PrintedPhoto } from '../domain/photosSection';
 import { vehiclesSection } from '../domain/vehiclesSection';
 import { withoutExcluded } from '../domain/withoutExcluded';
@@ -48,13 +48,13 @@ export async function composeReport(
     body: [
       overview(report, report.occurredAt, dayOf(device.clock.now()), localizer),
       vehiclesSection(report, t),
-      passengersSection(report.passengers, t),
+      peopleSection(t('report.section.passengers'), report.passengers, t),
       propertySection(report, t),
       policeSection(report, t),
       impactsSection(report, colors, t),
       sketchSection(report, colors, t),
       narrativeSection(report, t),
-      witnessesSection(report.witnesses, t),
+      peopleSection(t('report.section.witnesses'), report.witnesses, t),
       photosSection(photos, t),
     ],
     damagedPhotos: photos.filter((photo) => !photo.source).map((photo) => photo.number),

@@ -1,6 +1,6 @@
 import type { Party } from '@/src/features/accidents/domain/Party';
 import { flowingSection, paragraph, typed } from '@/src/features/pdf/domain/blocks';
-import { type Content, html } from '@/src/features/pdf/domain/html';
+import { html } from '@/src/features/pdf/domain/html';
 import type { Translate } from '@/src/infrastructure/localization/keys';
 
 import { line, strongLine } from './lines';
@@ -8,34 +8,26 @@ import { line, strongLine } from './lines';
 /** Anything shorter stays on one page with its speaker. */
 const LONG_ACCOUNT = 600;
 
-function personEntry({ name, phone }: Party, details: Content[], account: string) {
+function personEntry(person: Party, isFirst: boolean, t: Translate) {
+  const account = person.statement || person.injuries;
+  const details = [
+    typed(person.phone),
+    person.involvement && t(`accidents.involvement.${person.involvement}`),
+    person.hurt && html`<span class="strong hurt">${t('report.hurt')}</span>`,
+    person.hurt === false && t('report.notHurt'),
+  ];
+  // The first entry never moves on by itself, which would leave the heading behind.
   const isLong = account.length > LONG_ACCOUNT;
-  return html`<div class="entry ${!isLong && 'whole'}">
-    <div class="person whole ${isLong && 'lead-in'}">
-      ${[strongLine(typed(name)), [typed(phone), ...details].map(line)]}
+  return html`<div class="entry ${!isFirst && !isLong && 'whole'}">
+    <div class="person whole ${!isFirst && isLong && 'lead-in'}">
+      ${strongLine(typed(person.name))} ${details.map(line)}
     </div>
     ${paragraph(account)}
   </div>`;
 }
 
-export const passengersSection = (passengers: Party[], t: Translate) =>
+export const peopleSection = (title: string, people: Party[], t: Translate) =>
   flowingSection(
-    t('report.section.passengers'),
-    passengers.map((person) =>
-      personEntry(
-        person,
-        [
-          person.involvement && t(`accidents.involvement.${person.involvement}`),
-          person.hurt && html`<span class="strong hurt">${t('report.hurt')}</span>`,
-          person.hurt === false && t('report.notHurt'),
-        ],
-        person.injuries,
-      ),
-    ),
-  );
-
-export const witnessesSection = (witnesses: Party[], t: Translate) =>
-  flowingSection(
-    t('report.section.witnesses'),
-    witnesses.map((witness) => personEntry(witness, [], witness.statement)),
+    title,
+    people.map((person, index) => personEntry(person, index === 0, t)),
   );

@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { BarHeader } from '@/components/ui/BarHeader';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { Rule } from '@/components/ui/Rule';
 import { Screen } from '@/components/ui/Screen';
 import { Spinner } from '@/components/ui/Spinner';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
@@ -34,6 +35,7 @@ export function PdfPreview({ pdf, onShared, headerAction, children }: PdfPreview
     return (
       <Screen header={header} footer={footer} scroll={false}>
         <PdfPages uri={file.uri} label={`${about.title} · ${about.subtitle}`} />
+        {!!children && <Rule />}
         {!!children && (
           <ScrollView alwaysBounceVertical={false} style={styles.notices} contentContainerStyle={styles.noticeList}>
             {children}

@@ -40,7 +40,7 @@ export const report: Strings['report'] = {
     color: 'Farbe',
     vin: 'FIN',
     owner: 'Halter',
-    policyNo: 'Police Nr.',
+    policyNo: 'Policennr.',
     claimsPhone: 'Schadenhotline',
     maneuvers: 'Zum Unfallzeitpunkt',
     impacts: 'Anstoßstellen',
