@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import type { UseFormReturn } from 'react-hook-form';
+import { type UseFormReturn, useWatch } from 'react-hook-form';
 import type * as z from 'zod/mini';
 
 import { Banner } from '@/components/ui/Banner';
@@ -21,10 +21,14 @@ export function NewPassphrase({ form }: { form: UseFormReturn<Values, unknown, V
   const { t } = useLocalizer();
   const { cipher } = useDevice();
   const [revealed, setRevealed] = useState(false);
+  const [suggestion, setSuggestion] = useState<string>();
+  const passphrase = useWatch({ control: form.control, name: 'passphrase' });
 
   // The second field stays empty: typing the suggestion once shows that it was noted correctly.
   async function suggest() {
-    form.reset({ passphrase: suggestPassphrase(await cipher.randomBytes(SUGGESTION_LENGTH)), repeated: '' });
+    const fresh = suggestPassphrase(await cipher.randomBytes(SUGGESTION_LENGTH));
+    form.reset({ passphrase: fresh, repeated: '' });
+    setSuggestion(fresh);
     setRevealed(true);
   }
 
@@ -40,7 +44,11 @@ export function NewPassphrase({ form }: { form: UseFormReturn<Values, unknown, V
         control={form.control}
         name="passphrase"
         label={t('backup.passphrase.label')}
-        hint={t('backup.passphrase.hint', { count: SHORTEST_PASSPHRASE })}
+        hint={
+          passphrase === suggestion
+            ? t('backup.passphrase.suggested', { passphrase })
+            : t('backup.passphrase.hint', { count: SHORTEST_PASSPHRASE })
+        }
         revealed={revealed}
         onReveal={setRevealed}
       />

@@ -11,7 +11,7 @@ export const backup: Strings['backup'] = {
   save: 'In Ordner speichern',
   share: 'Datei teilen',
   leave:
-    'Eine Kopie muss dieses Handy verlassen, sonst geht sie mit ihm verloren. Leg sie auf einen Computer, einen USB-Stick oder in eine Cloud.',
+    'Eine Kopie muss dieses Telefon verlassen, sonst geht sie mit ihm verloren. Leg sie auf einen Computer, einen USB-Stick oder in eine Cloud.',
   shared:
     'Glovekeep sieht nicht, ob die geteilte Datei angekommen ist. Prüfe das bitte. Nur eine Kopie in einem Ordner wird geprüft und zählt als letzte Sicherung.',
   stayOpen: 'Lass Glovekeep geöffnet, bis alles fertig ist.',
@@ -69,17 +69,18 @@ export const backup: Strings['backup'] = {
     label: 'Passphrase',
     again: 'Noch einmal eingeben',
     hint: 'Mindestens %{count} Zeichen. Gut sind ein paar zufällige Wörter.',
-    suggest: 'Starke vorschlagen',
+    suggest: 'Passphrase vorschlagen',
     show: 'Eingabe anzeigen',
     hide: 'Eingabe verbergen',
     warningTitle: 'Vergessen heißt verloren',
     warning:
-      'Ohne die Passphrase kann niemand die Sicherung öffnen, auch du nicht. Schreib sie auf, nicht auf diesem Handy.',
+      'Ohne die Passphrase kann niemand die Sicherung öffnen, auch du nicht. Schreib sie auf, nicht auf diesem Telefon.',
     tooShort: 'Verwende mindestens %{count} Zeichen.',
     outerSpace: 'Entferne das Leerzeichen am Anfang oder Ende. Man übersieht es später leicht.',
     unusable: "Wähle eine andere, ohne unsichtbare Zeichen und nicht in der Form x'…'.",
     different: 'Die beiden stimmen nicht überein.',
     missing: 'Gib die Passphrase der Sicherung ein.',
+    suggested: 'Schreib %{passphrase} auf und gib es unten noch einmal ein.',
   },
   stop: {
     title: 'Sicherung abbrechen?',
@@ -89,33 +90,33 @@ export const backup: Strings['backup'] = {
   },
   nudge: {
     first: {
-      title: 'Dein Tresor ist nur auf diesem Handy',
-      message: 'Geht das Handy verloren, bringt eine verschlüsselte Sicherung alles zurück.',
+      title: 'Dein Tresor ist nur auf diesem Telefon',
+      message: 'Geht das Telefon verloren, bringt eine verschlüsselte Sicherung alles zurück.',
     },
     again: {
       title: 'Zeit für eine neue Sicherung',
-      message: 'Die letzte ist mindestens ein halbes Jahr alt. Was seitdem dazukam, ist nur auf diesem Handy.',
+      message: 'Die letzte ist mindestens ein halbes Jahr alt. Was seitdem dazukam, ist nur auf diesem Telefon.',
     },
   },
   restore: {
-    title: 'Sicherung einspielen',
+    title: 'Sicherung wiederherstellen',
     subtitle: 'Aus einer .glovekeep-Datei',
     findTitle: 'Hol deinen Tresor zurück',
     find: 'Wähle die Datei, deren Name auf .glovekeep endet. Du siehst ihren Inhalt, bevor sich etwas ändert.',
     pick: 'Datei wählen',
     pickAgain: 'Andere Datei wählen',
-    passphraseHint: 'Die, die du für diese Sicherung gewählt hast.',
+    passphraseHint: 'Du hast sie beim Erstellen der Sicherung gewählt.',
     open: 'Sicherung öffnen',
-    confirm: 'Diese Sicherung einspielen',
+    confirm: 'Jetzt wiederherstellen',
     stopped: 'Abgebrochen. Dein Tresor ist unverändert.',
   },
   restored: {
     title: 'Dein Tresor ist zurück',
-    message: 'Alles aus der Sicherung ist auf diesem Handy, geprüft und mit einem neuen Schlüssel verschlüsselt.',
+    message: 'Alles aus der Sicherung ist auf diesem Telefon, geprüft und mit einem neuen Schlüssel verschlüsselt.',
   },
   replace: {
-    warning: 'Die Sicherung ersetzt den Tresor auf diesem Handy. Beide werden nicht vereint.',
-    title: 'Tresor auf diesem Handy ersetzen?',
+    warning: 'Die Sicherung ersetzt den Tresor auf diesem Telefon. Beide werden nicht vereint.',
+    title: 'Tresor auf diesem Telefon ersetzen?',
     message: 'Was darin ist und in der Sicherung fehlt, wird endgültig entfernt.',
     confirm: 'Tresor ersetzen',
     prompt: 'Tresor durch die Sicherung ersetzen',
@@ -128,8 +129,9 @@ export const backup: Strings['backup'] = {
         'Glovekeep wurde beendet, bevor eine Kopie gespeichert und geprüft war. Dein Tresor ist unverändert. Bitte sichere noch einmal.',
     },
     restore: {
-      title: 'Das Einspielen ist nicht fertig',
-      closed: 'Glovekeep wurde vorher beendet. Dein Tresor ist unverändert. Bitte spiel die Sicherung noch einmal ein.',
+      title: 'Die Wiederherstellung ist nicht fertig',
+      closed:
+        'Glovekeep wurde vorher beendet. Dein Tresor ist unverändert. Bitte stell die Sicherung noch einmal wieder her.',
     },
   },
   problems: {
@@ -137,11 +139,11 @@ export const backup: Strings['backup'] = {
       'Diese Passphrase öffnet die Datei nicht. Achte auf Großbuchstaben und Leerzeichen. Stimmt sie, ist die Datei beschädigt oder keine Sicherung von Glovekeep.',
     notABackup: 'Diese Datei ist keine Sicherung von Glovekeep. Wähle eine, deren Name auf .glovekeep endet.',
     damaged:
-      'Diese Sicherung ist unvollständig oder beschädigt. Kopiere sie erneut aufs Handy oder wähle eine andere. Dein Tresor ist unverändert.',
+      'Diese Sicherung ist unvollständig oder beschädigt. Kopiere sie erneut aufs Telefon oder wähle eine andere. Dein Tresor ist unverändert.',
     invalid:
       'Diese Sicherung wurde außerhalb von Glovekeep verändert, und manche Einträge sind unbrauchbar. Wähle eine andere. Dein Tresor ist unverändert.',
     tooNew:
-      'Diese Sicherung stammt von einer neueren Version von Glovekeep. Aktualisiere die App und spiel sie dann ein.',
+      'Diese Sicherung stammt von einer neueren Version von Glovekeep. Aktualisiere die App und stell sie dann wieder her.',
     tooLarge:
       'Das ist mehr, als eine Sicherung fasst. Die Grenzen sind %{gigabytes} GB, %{count} Einträge und %{megabytes} MB pro Bild.',
     notVerified:

@@ -75,6 +75,7 @@ export const backup = {
     unusable: "Choose another one, without invisible characters and not in the form x'…'.",
     different: 'The two don’t match.',
     missing: 'Enter the backup’s passphrase.',
+    suggested: 'Write down %{passphrase} and type it again below.',
   },
   stop: {
     title: 'Stop this backup?',

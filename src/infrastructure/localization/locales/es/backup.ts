@@ -78,6 +78,7 @@ export const backup: Strings['backup'] = {
     unusable: "Elige otra, sin caracteres invisibles y que no tenga la forma x'…'.",
     different: 'Las dos no coinciden.',
     missing: 'Escribe la frase secreta de la copia.',
+    suggested: 'Anota %{passphrase} y escríbela otra vez abajo.',
   },
   stop: {
     title: '¿Detener esta copia?',

@@ -78,6 +78,7 @@ export const backup: Strings['backup'] = {
     unusable: "Görünmez karakter içermeyen ve x'…' biçiminde olmayan başka bir parola seçin.",
     different: 'İkisi eşleşmiyor.',
     missing: 'Yedeğin parolasını girin.',
+    suggested: '%{passphrase} parolasını not edin ve aşağıya tekrar yazın.',
   },
   stop: {
     title: 'Yedekleme durdurulsun mu?',
