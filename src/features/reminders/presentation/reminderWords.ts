@@ -12,7 +12,8 @@ export function whenAlertsCome([first, second]: Day[], today: Day, { t, format }
   if (!first) return t('reminders.when.over');
   const date = (day: Day) => format.day(day, day.slice(0, 4) === today.slice(0, 4) ? 'short' : 'medium');
   const near = { [today]: t('reminders.when.today'), [plusDays(today, 1)]: t('reminders.when.tomorrow') };
-  const values = { first: near[first] ?? date(first), time: format.time(alertTime(first)) };
+  const unbrokenTime = format.time(alertTime(first)).replace(/\s/g, '\u00a0');
+  const values = { first: near[first] ?? date(first), time: unbrokenTime };
   return second ? t('reminders.when.twice', { ...values, second: date(second) }) : t('reminders.when.once', values);
 }
 
