@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Carousel, type CarouselPanGesture, type CarouselRef } from 'react-native-reanimated-carousel';
 
 import { Coverable } from '@/components/ui/Coverable';
@@ -9,7 +9,7 @@ import { documentTitle } from '@/src/features/documents/domain/labels';
 import { AttachmentViewer } from '@/src/features/images/presentation/components/AttachmentViewer';
 import { useLocalizer } from '@/src/infrastructure/localization/useLocalizer';
 import { useToday } from '@/src/infrastructure/localization/useToday';
-import { spacing } from '@/src/infrastructure/theme/tokens';
+import { sizes, spacing } from '@/src/infrastructure/theme/tokens';
 
 import { type StopCard, stopCards, type StopPapers } from '../../domain/stopCards';
 import { PaperCard } from './PaperCard';
@@ -28,6 +28,7 @@ function swipeSidewaysOnly(gesture: CarouselPanGesture) {
 export function StopDeck({ papers }: { papers: StopPapers }) {
   const { t } = useLocalizer();
   const cards = stopCards(papers, useToday());
+  const screen = useWindowDimensions();
   const carousel = useRef<CarouselRef>(null);
   const [current, setCurrent] = useState(0);
   const [viewed, setViewed] = useState<{ card: StopCard; imageId: string }>();
@@ -51,16 +52,21 @@ export function StopDeck({ papers }: { papers: StopPapers }) {
           onChange={show}
         />
       </View>
-      {/* With no render window every card stays mounted, so none is blank while it slides in. */}
       <Carousel
+        // Its cards keep the height that they first measure.
+        key={`${screen.width} ${screen.height} ${screen.fontScale}`}
         ref={carousel}
         data={cards}
         keyExtractor={({ id }) => id}
+        defaultIndex={current}
+        // No card is blank while it slides in.
+        renderWindowSize={cards.length}
         loop={false}
         animation={SLIDE}
         onConfigurePanGesture={swipeSidewaysOnly}
         onSnapToItem={setCurrent}
-        style={styles.fill}
+        // Without a width it stays invisible until it has measured itself.
+        style={[styles.fill, { width: Math.min(screen.width, sizes.column) }]}
         renderItem={({ item: card, index, relativeProgress }) => (
           <Coverable covered={index !== current} style={styles.fill}>
             <PaperCard

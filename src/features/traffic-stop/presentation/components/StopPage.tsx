@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
@@ -20,10 +20,11 @@ interface StopPageProps {
 export function StopPage({ vehicle, onExit, children }: StopPageProps) {
   const { t } = useLocalizer();
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
   const title = vehicle ? vehicleTitle(vehicle) : t('trafficStop.title');
   const subtitle = vehicle && vehicleSubtitle(vehicle);
   return (
-    <SafeAreaView style={styles.page}>
+    <View style={[styles.page, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
       <View style={styles.header}>
         <View style={styles.titles}>
           <AppText role="heading" variant="subtitle" maxFontSizeMultiplier={1.3}>
@@ -44,7 +45,7 @@ export function StopPage({ vehicle, onExit, children }: StopPageProps) {
       <View style={styles.footer}>
         <Banner message={t('trafficStop.banner')} />
       </View>
-    </SafeAreaView>
+    </View>
   );
 }
 
