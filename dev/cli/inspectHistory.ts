@@ -27,7 +27,8 @@ export async function inspectHistory(path: string) {
   const { fillUp, service, reading, period } = summarize(withExpensesAsServices);
 
   const unknownColumns = columns.filter(({ role }) => !role).map(({ heading, index }) => heading || index + 1);
-  const kindsAreOpen = !!missingRole(columns);
+  const tellsKinds = columns.some(({ role }) => role === 'work' || role === 'quantity');
+  const kindsAreOpen = !!missingRole(columns) || (unknownColumns.length > 0 && !tellsKinds);
   const costColumnIsOpen = unknownColumns.length > 0 && rows.every(({ costMinor }) => costMinor === null);
   const count = (kind: KindSummary) => (kindsAreOpen ? null : kind.count);
   function cost({ totals: [total, ...otherCurrencies], count: entries }: KindSummary) {

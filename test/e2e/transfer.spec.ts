@@ -36,7 +36,7 @@ test('a spreadsheet is previewed, asked about, kept across a lock and imported o
   await press(page, 'View history');
   await expect(page.getByRole('button', { name: 'Brakes, May 6, 2025, 29,764 mi, €1,240.00' })).toHaveCount(1);
 
-  await press(page, 'More', 'Import history');
+  await press(page, 'More options', 'Import history');
   await phone.chooseFiles('Choose a file', csvFile(OPEN_SHEET));
   await answerQuestions();
   await expect(page.getByText('Nothing new.')).toBeVisible();
@@ -56,11 +56,11 @@ test('an export keeps a formula as text, and brings every vehicle to a new phone
     Cost: '84.50',
     Notes: '=1+1',
   });
-  await press(page, 'More', 'Import history');
+  await press(page, 'More options', 'Import history');
   await phone.chooseFiles('Choose a file', csvFile(FUELIO));
   await page.getByRole('button', { name: /^Choose a vehicle/ }).click();
   await choose(page, 'A new vehicle');
-  await press(page, 'Import 4 entries', 'View history', 'More', 'Export as CSV');
+  await press(page, 'Import 4 entries', 'View history', 'More options', 'Export as CSV');
   expect(String((await phone.saveFile()).buffer).match(/^(Red van|Wagon),/gm)).toEqual(Array(4).fill('Red van,'));
 
   await openTab(page, 'Settings');

@@ -20,6 +20,8 @@ export interface Target {
   vehicle?: Vehicle;
 }
 
+const asNickname = (name: string) => name.slice(0, TEXT_LIMITS.nickname);
+
 const same = (a: string | undefined, b: string) => !!a && (keyOf(a) || a) === (keyOf(b) || b);
 
 /** The one vehicle that the file can mean. A plate can move to the next car, and two cars can share a name. */
@@ -31,7 +33,7 @@ function recognize({ name, plate, vin }: FileVehicle, vehicles: Vehicle[]): Vehi
       vehicle.make + vehicle.model,
       vehicle.model,
       vehicle.plate,
-    ].some((title) => same(name, title));
+    ].some((title) => same(name, title) || same(asNickname(name), title));
   const tests: ((vehicle: Vehicle) => boolean)[] = [
     (vehicle) => same(vin, vehicle.vin),
     (vehicle) => same(plate, vehicle.plate) && hasName(vehicle),
@@ -70,7 +72,7 @@ export function newVehicle(found: FileVehicle, unit: DistanceUnit, today: Day) {
     schema.shape[field].safeParse(found[field]).success ? found[field] : '';
   return schema.safeParse({
     plate: found.plate,
-    nickname: found.name === found.plate ? '' : found.name.slice(0, TEXT_LIMITS.nickname),
+    nickname: found.name === found.plate ? '' : asNickname(found.name),
     make: detail('make'),
     model: detail('model'),
     year: detail('year'),

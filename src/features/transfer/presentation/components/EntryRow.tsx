@@ -2,8 +2,9 @@ import { Row } from '@/components/ui/Row';
 import { costOf } from '@/src/features/maintenance/domain/LogEntry';
 import { Amount } from '@/src/features/maintenance/presentation/components/Amount';
 import { serviceLook } from '@/src/features/maintenance/presentation/serviceLook';
-import { dotted, odometerText, quantityText } from '@/src/features/maintenance/presentation/wording';
+import { odometerText, quantityText } from '@/src/features/maintenance/presentation/wording';
 import { useLocalizer } from '@/src/infrastructure/localization/useLocalizer';
+import { dotted } from '@/src/shared/dotted';
 
 import type { HistoryRow } from '../../domain/HistoryRow';
 import { KIND_LOOKS } from '../looks';

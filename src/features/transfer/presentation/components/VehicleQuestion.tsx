@@ -6,7 +6,6 @@ import { TextInputBox } from '@/components/form/TextInputBox';
 import { Row } from '@/components/ui/Row';
 import type { RowContentProps } from '@/components/ui/RowContent';
 import { SheetOption } from '@/components/ui/SheetOption';
-import { dotted } from '@/src/features/maintenance/presentation/wording';
 import { useVehiclesQuery } from '@/src/features/vehicles/application/vehiclesApi';
 import { vehicleTitle } from '@/src/features/vehicles/domain/Vehicle';
 import { VehiclePickerSheet } from '@/src/features/vehicles/presentation/components/VehiclePickerSheet';
@@ -14,6 +13,7 @@ import { vehicleByline, vehicleLook } from '@/src/features/vehicles/presentation
 import { useLocalizer } from '@/src/infrastructure/localization/useLocalizer';
 import { useToday } from '@/src/infrastructure/localization/useToday';
 import { spacing } from '@/src/infrastructure/theme/tokens';
+import { dotted } from '@/src/shared/dotted';
 
 import type { Destination } from '../../domain/Answers';
 import { plateProblem, type Target } from '../../domain/targets';
