@@ -10,12 +10,11 @@ import { vehicleByline, vehicleLook } from '@/src/features/vehicles/presentation
 import { useLocalizer } from '@/src/infrastructure/localization/useLocalizer';
 import { useToday } from '@/src/infrastructure/localization/useToday';
 import { useAppNavigation } from '@/src/infrastructure/navigation/useAppNavigation';
+import { dotted } from '@/src/shared/dotted';
 
 import type { ResultGroup, SearchResults } from '../data/searchRepository';
 
 type ResultRow = RowContentProps & { id: string; onPress(): void };
-
-const dotted = (...parts: (string | false | null | undefined)[]) => parts.filter(Boolean).join(' · ');
 
 /** How each match reads, and where it leads. */
 export function useResultRows(results: SearchResults | undefined): Record<ResultGroup, ResultRow[]> {
