@@ -10,13 +10,13 @@ import { SketchField } from '@/src/features/diagrams/presentation/components/Ske
 import { useDevice } from '@/src/infrastructure/device/DeviceContext';
 import { useLocalizer } from '@/src/infrastructure/localization/useLocalizer';
 import { spacing } from '@/src/infrastructure/theme/tokens';
+import { dotted } from '@/src/shared/dotted';
 
 import { MANEUVERS, VEHICLE_CONDITIONS } from '../../../domain/choices';
 import { blankParty } from '../../../domain/Party';
 import { AnswersFold } from '../../components/AnswersFold';
 import { useChoices } from '../../hooks/useChoices';
 import type { ControlProps } from '../../props';
-import { dotted } from '../../wording';
 
 /** Where each vehicle was hit and what it was doing, and the sketch of them all. */
 export function VehicleAccounts({ control }: ControlProps) {

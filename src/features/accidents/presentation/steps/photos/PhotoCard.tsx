@@ -9,9 +9,9 @@ import { VaultImage } from '@/src/features/images/presentation/components/VaultI
 import { useDevice } from '@/src/infrastructure/device/DeviceContext';
 import { useLocalizer } from '@/src/infrastructure/localization/useLocalizer';
 import { radii, spacing } from '@/src/infrastructure/theme/tokens';
+import { dotted } from '@/src/shared/dotted';
 
 import type { ReportPhoto } from '../../../domain/Report';
-import { dotted } from '../../wording';
 
 export const DRAG_AFTER_MS = 280;
 

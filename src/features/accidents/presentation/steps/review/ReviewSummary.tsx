@@ -1,10 +1,11 @@
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { useLocalizer } from '@/src/infrastructure/localization/useLocalizer';
+import { dotted } from '@/src/shared/dotted';
 
 import { countPeople, PARTY_LISTS } from '../../../domain/Party';
 import type { DraftProps } from '../../props';
-import { dotted, sceneTimeText } from '../../wording';
+import { sceneTimeText } from '../../wording';
 
 const EXCERPT_LENGTH = 28;
 

@@ -12,13 +12,13 @@ import { vehicleTitle } from '@/src/features/vehicles/domain/Vehicle';
 import { useLocalizer } from '@/src/infrastructure/localization/useLocalizer';
 import { useToday } from '@/src/infrastructure/localization/useToday';
 import type { Day } from '@/src/shared/day';
+import { dotted } from '@/src/shared/dotted';
 
 import { copyVehicle, holdsCopy, policyOn } from '../../../domain/ownCopy';
 import { sceneDay } from '../../../domain/sceneTime';
 import { TextFields } from '../../components/TextFields';
 import { useOwnPapers } from '../../hooks/useOwnPapers';
 import type { ControlProps, DraftProps } from '../../props';
-import { dotted } from '../../wording';
 
 const FIELDS = ['ownVehicle', 'ownPlate', 'ownOwner', 'ownInsurer', 'ownPolicyNo', 'ownClaimsPhone', 'ownVin'] as const;
 
