@@ -11,6 +11,7 @@ const device = createDevDevice();
 
 async function launch() {
   window.devPhone = controls;
+  window.devDevice = device;
   switchOnScreen();
   if (new URLSearchParams(location.search).has('sample')) {
     showStatus('Loading the sample garage…');

@@ -1,4 +1,5 @@
 import { PRIVATE_ROOT } from '@/dev/system/folders';
+import type { Device } from '@/src/infrastructure/device/Device';
 
 import { wakeLocks } from './display';
 import { callHost } from './host';
@@ -39,5 +40,7 @@ export const controls = {
 declare global {
   interface Window {
     devPhone: typeof controls;
+    /** For timing a service without the app. */
+    devDevice: Device;
   }
 }

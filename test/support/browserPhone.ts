@@ -39,6 +39,18 @@ export function createBrowserPhone(page: Page, server: PhoneServer) {
       load.then(() => firstButton.waitFor({ timeout: 60_000 })).then(resolve, reject);
     });
 
+  async function install({ now, ...state }: Omit<OpenOptions, 'sample'> = {}) {
+    const permissions = { ...ALL_GRANTED, ...state.permissions };
+    await page.addInitScript(
+      ([key, profile, start]) => {
+        if (location.protocol !== 'http:' || localStorage.getItem(key)) return;
+        const clockOffset = start ? new Date(start).getTime() - Date.now() : 0;
+        localStorage.setItem(key, JSON.stringify({ clockOffset, ...profile }));
+      },
+      [PROFILE_KEY, { ...state, id, permissions }, now] as const,
+    );
+  }
+
   async function fillPicker(field: string | Locator, value: string) {
     await (typeof field === 'string' ? page.getByRole('button', { name: new RegExp(`^${field}`) }) : field).click();
     await sheet.locator('input').fill(value);
@@ -49,6 +61,8 @@ export function createBrowserPhone(page: Page, server: PhoneServer) {
     ...levers,
     page,
     folder,
+    url: server.url,
+    install,
     files: () => filesUnder(folder),
     /** The system's sheet or prompt that is up; `answer` presses one of its buttons. */
     sheet,
@@ -58,15 +72,7 @@ export function createBrowserPhone(page: Page, server: PhoneServer) {
 
     /** Installs and launches the app, which then waits at its lock screen. */
     async open({ sample, now, ...state }: OpenOptions = {}) {
-      const permissions = { ...ALL_GRANTED, ...state.permissions };
-      await page.addInitScript(
-        ([key, profile, start]) => {
-          if (location.protocol !== 'http:' || localStorage.getItem(key)) return;
-          const clockOffset = start ? new Date(start).getTime() - Date.now() : 0;
-          localStorage.setItem(key, JSON.stringify({ clockOffset, ...profile }));
-        },
-        [PROFILE_KEY, { ...state, id, permissions }, now] as const,
-      );
+      await install({ now, ...state });
       if (!sample) return launch(page.goto(server.url));
 
       const today = await page.evaluate((start) => new Date(start ?? Date.now()).toDateString(), now);
@@ -74,7 +80,7 @@ export function createBrowserPhone(page: Page, server: PhoneServer) {
       if (snapshot.restoreTo(folder)) return launch(page.goto(server.url));
       await launch(page.goto(`${server.url}/?sample`));
       snapshot.takeFrom(folder);
-      await levers.setPermission('notifications', permissions.notifications);
+      await levers.setPermission('notifications', state.permissions?.notifications ?? 'granted');
     },
 
     async unlock() {
