@@ -31,7 +31,8 @@ test('a spreadsheet is previewed, asked about, kept across a lock and imported o
   await phone.unlock();
   await page.getByRole('button', { name: /^Continue/ }).click();
   await expect(page.getByText('€1,319.50')).toBeVisible();
-  await importBoth.dblclick();
+  await expect(page.getByText(/^Read as: Kilometers.*EUR$/)).toBeVisible();
+  await importBoth.click();
   await expect(page.getByRole('heading', { name: '2 entries imported' })).toBeVisible();
   await press(page, 'View history');
   await expect(page.getByRole('button', { name: 'Brakes, May 6, 2025, 29,764 mi, €1,240.00' })).toHaveCount(1);

@@ -1,11 +1,10 @@
-import { currencyNamed } from '@/src/shared/currencies';
 import { type Services, vaultContext } from '@/src/infrastructure/vault/Services';
 import { cached } from '@/src/shared/cached';
 import { createObservable, type Observable } from '@/src/shared/observable';
 import { type Problem, toProblem } from '@/src/shared/problem';
 
 import type { Answers } from '../domain/Answers';
-import { currencyText, type ImportPlan, type ImportSetting, rowsOf } from '../domain/ImportPlan';
+import { chosenCurrency, type ImportPlan, type ImportSetting, rowsOf } from '../domain/ImportPlan';
 import { type OpenQuestion, openQuestion } from '../domain/openQuestion';
 import { readHistory } from '../domain/readHistory';
 import { summarize, type Summary } from '../domain/summary';
@@ -70,7 +69,7 @@ export function createImportFlow(services: Services, setting: ImportSetting): Im
     }
     try {
       await pace(0);
-      const currencyFor = cached((mark: string) => currencyNamed(currencyText(mark, answers, setting)) ?? '');
+      const currencyFor = cached((mark: string) => chosenCurrency(mark, answers, setting));
       const order = { history: await readHistory(file, { answers, currencyFor, pace }), answers, setting };
       const plan = await (await services.session.vault()).read((sql) => planAgainstVault(sql, order));
       const open = openQuestion(order.history, plan.targets, answers);

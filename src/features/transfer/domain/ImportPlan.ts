@@ -41,6 +41,10 @@ export interface ImportPlan {
 export const currencyText = (mark: string, { currencies }: Answers, { region }: ImportSetting): string =>
   currencies?.[mark] ?? currencyNamed(mark, region.currency) ?? region.currency;
 
+/** Empty while what is typed is no currency. */
+export const chosenCurrency = (mark: string, answers: Answers, setting: ImportSetting): string =>
+  currencyNamed(currencyText(mark, answers, setting), setting.region.currency) ?? '';
+
 function unitsOf({ rows, questions }: FileHistory, targets: Target[], answers: Answers, { region }: ImportSetting) {
   const inFile = rows.find((row) => row.unit)?.unit;
   const unit = answers.unit ?? inFile ?? targets.find(({ vehicle }) => vehicle)?.vehicle?.unit ?? region.unit;

@@ -47,10 +47,10 @@ export const kindNamed = vocabulary<EntryKind>({
 });
 
 const runningCost = vocabulary({
-  running: `parking, toll, tolls, fine, fines, ticket, tickets, insurance, registration, tax, taxes, wash, carwash, loan,
-    lease, leasing, parken, parkgebühr, parkgebühren, maut, vignette, bußgeld, strafzettel, versicherung, steuer,
-    zulassung, wäsche, autowäsche, estacionamiento, aparcamiento, peaje, peajes, multa, multas, seguro, impuesto,
-    lavado, otopark, hgs, ceza, cezası, sigorta, sigortası, kasko, vergi, mtv, yıkama`,
+  running: `parking, toll, tolls, fine, fines, ticket, tickets, insurance, registration, tax, taxes, wash, carwash,
+    loan, lease, leasing, parken, parkgebühr, parkgebühren, maut, vignette, bußgeld, strafzettel, versicherung,
+    steuer, zulassung, wäsche, autowäsche, estacionamiento, aparcamiento, peaje, peajes, multa, multas, seguro,
+    impuesto, lavado, otopark, hgs, ceza, cezası, sigorta, sigortası, kasko, vergi, mtv, yıkama`,
 });
 
 /** Whether a name such as "Road tax" stands for something other than work on the vehicle. */
@@ -59,8 +59,8 @@ export const namesExpense = (name = ''): boolean =>
 
 /** Drivvo answers in the phone's language, whichever that is. */
 const refusal = vocabulary({
-  no: `0, 0.0, n, no, false, partial, nein, falsch, teil, falso, parcial, hayır, yanlış, não, non, nie, ne, nee, nej, nei,
-    ei, nem, nu, tidak, không, нет, ні, не, όχι, لا, לא, ไม่, नहीं, いいえ, 否, 아니요`,
+  no: `0, 0.0, n, no, false, partial, nein, falsch, teil, falso, parcial, hayır, yanlış, não, non, nie, ne, nee, nej,
+    nei, ei, nem, nu, tidak, không, нет, ні, не, όχι, لا, לא, ไม่, नहीं, いいえ, 否, 아니요`,
 });
 
 export const isYes = (text = ''): boolean => keyOf(text) !== '' && !refusal(text);

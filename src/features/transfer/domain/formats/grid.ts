@@ -47,12 +47,13 @@ function separatorOf(text: string): string {
 }
 
 function tidy(cell: string): string {
-  const text = cell.replace(/\0+$/, '').trim();
+  // Fixed-width exports pad with NULs.
+  const text = (cell.endsWith('\0') ? cell.slice(0, cell.indexOf('\0')) : cell).trim();
   return text.startsWith("'") && FORMULA.test(text) ? text.slice(1) : text;
 }
 
 export function readGrid(file: string): GridRow[] {
-  const text = file.replace(/\r+\n|\r/g, '\n').replace(/^"?sep=.*\n/i, '');
+  const text = file.replace(/\r\r?\n|\r/g, '\n').replace(/^"?sep=.*\n/i, '');
   const separator = separatorOf(text.trimStart());
   const { data, errors } = parse(text, separator);
 

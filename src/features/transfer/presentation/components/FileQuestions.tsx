@@ -5,13 +5,12 @@ import type { Choice } from '@/components/ui/Choice';
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { FUEL_UNITS } from '@/src/features/maintenance/domain/LogEntry';
-import { currencyNamed } from '@/src/shared/currencies';
 import { useLocalizer } from '@/src/infrastructure/localization/useLocalizer';
 import { DISTANCE_UNITS } from '@/src/shared/distance';
 
 import type { Preview } from '../../application/ImportFlow';
 import type { Answers } from '../../domain/Answers';
-import { currencyText } from '../../domain/ImportPlan';
+import { chosenCurrency, currencyText } from '../../domain/ImportPlan';
 import { excerpt } from '../wording';
 
 interface QuestionProps<Value extends string> {
@@ -87,7 +86,7 @@ export function FileQuestions({ preview: { history, plan, setting }, answers, on
             ? t('transfer.questions.currencyOf', { sign: excerpt(mark) })
             : t('transfer.roles.currency');
           const value = currencyText(mark, answers, setting);
-          const invalid = !currencyNamed(value);
+          const invalid = !chosenCurrency(mark, answers, setting);
           return (
             <FieldFrame key={mark} label={label} error={invalid ? t('maintenance.errors.currency') : undefined}>
               <TextInputBox

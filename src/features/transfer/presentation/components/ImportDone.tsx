@@ -35,13 +35,13 @@ export function ImportDone({ header, result: { plan, vehicleIds }, problem, onPi
       footer={
         <>
           <ProblemBanner error={problem} />
+          <Button variant="text" label={t('transfer.done.another')} onPress={onPickFile} />
           {!!vehicleId && (
             <Button
               label={t('transfer.done.view')}
               onPress={() => openMaintenance(vehicleId, summary.service.count > 0 ? 'service' : 'mileage')}
             />
           )}
-          <Button variant="text" label={t('transfer.done.another')} onPress={onPickFile} />
         </>
       }
     >

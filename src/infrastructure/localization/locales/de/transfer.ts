@@ -179,4 +179,5 @@ export const transfer: Strings['transfer'] = {
     nothingToExport: 'Es gibt noch keinen Service und keinen Tachostand zum Exportieren.',
     exportFailed: 'Die Datei ließ sich nicht teilen. Versuche es erneut.',
   },
+  readAs: 'Gelesen als: %{units}',
 };

@@ -177,4 +177,5 @@ export const transfer = {
     nothingToExport: 'There is no service or mileage to export yet.',
     exportFailed: 'The file could not be shared. Try again.',
   },
+  readAs: 'Read as: %{units}',
 };

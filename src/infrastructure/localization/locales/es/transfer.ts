@@ -179,4 +179,5 @@ export const transfer: Strings['transfer'] = {
     nothingToExport: 'Aún no hay servicios ni lecturas para exportar.',
     exportFailed: 'No se pudo compartir el archivo. Vuelve a intentarlo.',
   },
+  readAs: 'Se lee como: %{units}',
 };

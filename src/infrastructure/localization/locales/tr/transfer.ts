@@ -179,4 +179,5 @@ export const transfer: Strings['transfer'] = {
     nothingToExport: 'Henüz dışa aktarılacak servis veya kilometre kaydı yok.',
     exportFailed: 'Dosya paylaşılamadı. Yeniden deneyin.',
   },
+  readAs: 'Şöyle okunacak: %{units}',
 };
