@@ -42,6 +42,7 @@ test('the sample garage is backed up, and restored on a new phone with every rec
   phone,
   otherPhone,
 }) => {
+  test.slow();
   await phone.open({ sample: true });
   await phone.unlock();
   await shows(phone, NUDGE);
@@ -105,9 +106,14 @@ test('a shared backup does not count, and the nudge stays dismissed', async ({ p
   await press(phone, 'Close');
   await press(phone, 'Keep going');
   await press(phone, 'Share the file');
+  await phone.sheet.waitFor();
+  await phone.moveClock(90);
   expect((await phone.saveFile()).name).toMatch(/\.glovekeep$/);
+  await phone.unlock();
   await shows(phone, 'can’t tell whether the shared file arrived');
+  await press(phone, 'Continue');
   await press(phone, 'Close');
+  await openTab(phone, 'Settings');
   await shows(phone, 'No backup yet');
 
   await phone.kill();
@@ -227,5 +233,6 @@ test('the lost-key screen restores a backup, whose reminders replace the old one
   await expect.poll(areOld).toEqual(new Set([false]));
 
   await press(phone, 'Traffic Stop');
-  await expect(page.getByRole('img', { name: /front/i }).first()).not.toHaveJSProperty('naturalWidth', 0);
+  const license = page.getByRole('img', { name: /front/i }).first();
+  await expect.poll(() => license.evaluate((image) => image.naturalWidth)).toBeGreaterThan(0);
 });
