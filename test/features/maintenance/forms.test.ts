@@ -112,9 +112,10 @@ test('every wrong field is named at once', () => {
   });
 });
 
-test('an imported service without an odometer, or one from a time zone ahead, can still be edited', () => {
-  const saved = { ...service('2026-07-02', null), receipts: [] };
+test('an imported refund without an odometer, or an entry from a time zone ahead, can still be edited', () => {
+  const saved = { ...service('2026-07-02', null), costMinor: -1500, receipts: [] };
   expect(submit(serviceSchema(US, saved), serviceTexts(US, saved))).toMatchObject({
+    price: { costMinor: -1500 },
     date: '2026-07-02',
     odometer: null,
   });

@@ -47,6 +47,8 @@ const entryTexts = ({ today }: FormSetting, saved: LogEntry | null) => ({
 const moneySetting = ({ decimalSign, currency }: FormSetting, saved: LogEntry | null) => ({
   decimalSign,
   currency: saved?.currency || currency,
+  // Only an import brings one. It can be edited without losing its sign.
+  isRefund: (saved?.costMinor ?? 0) < 0,
 });
 
 function priceTexts(setting: FormSetting, saved: LogEntry | null) {

@@ -58,13 +58,14 @@ export const PRICE_TEXTS = { amount: z.string(), currency: z.string() };
 /** A currency typed with the amount, as in "89,90 €", wins over the currency field. */
 export function readPrice(
   texts: { amount: string; currency: string },
-  local: { decimalSign: DecimalSign; currency: string },
+  local: { decimalSign: DecimalSign; currency: string; isRefund: boolean },
   refuse: Refuse,
 ): Pick<LogEntry, 'costMinor' | 'currency'> {
   const chosen = currencyNamed(texts.currency, local.currency);
   const amount = readDecimal(texts.amount, local.decimalSign);
   if (amount === 'empty') return { costMinor: null, currency: chosen ?? '' };
-  if (typeof amount === 'string' || amount.negative) return refuse('maintenance.errors.amount', 'amount');
+  if (typeof amount === 'string' || (amount.negative && !local.isRefund))
+    return refuse('maintenance.errors.amount', 'amount');
   if (!chosen) return refuse('maintenance.errors.currency', 'currency');
   const currency = amount.mark ? currencyNamed(amount.mark, chosen) : chosen;
   if (!currency) return refuse('maintenance.errors.amount', 'amount');

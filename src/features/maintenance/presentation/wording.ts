@@ -4,8 +4,6 @@ import type { DistanceUnit } from '@/src/shared/distance';
 import { economyOf, type Stretch } from '../domain/economy';
 import { costOf, type LogEntry, type Reading } from '../domain/LogEntry';
 
-export { dotted } from '@/src/shared/dotted';
-
 export const spoken = (...parts: (string | null | false)[]) => parts.filter(Boolean).join(', ');
 
 export const odometerText = ({ format }: Localizer, odometer: number | null, unit: DistanceUnit) =>
