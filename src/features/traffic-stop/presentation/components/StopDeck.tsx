@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Carousel, type CarouselPanGesture, type CarouselRef } from 'react-native-reanimated-carousel';
+import { Carousel, type CarouselRef } from 'react-native-reanimated-carousel';
 
 import { Coverable } from '@/components/ui/Coverable';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -12,18 +12,11 @@ import { useToday } from '@/src/infrastructure/localization/useToday';
 import { sizes, spacing } from '@/src/infrastructure/theme/tokens';
 
 import { type StopCard, stopCards, type StopPapers } from '../../domain/stopCards';
+import { useCardSwipe } from '../hooks/useCardSwipe';
 import { PaperCard } from './PaperCard';
-
-const SLIDE = { type: 'timing', duration: 250 } as const;
 
 /** A card this far from its place, as a share of its width, is being swiped and not tapped. */
 const SWIPING = 0.05;
-
-/** Leaves vertical drags to a card that is taller than the screen. */
-function swipeSidewaysOnly(gesture: CarouselPanGesture) {
-  gesture.activeOffsetX([-12, 12]);
-  gesture.config.touchAction = 'pan-y';
-}
 
 export function StopDeck({ papers }: { papers: StopPapers }) {
   const { t } = useLocalizer();
@@ -31,6 +24,8 @@ export function StopDeck({ papers }: { papers: StopPapers }) {
   const screen = useWindowDimensions();
   const carousel = useRef<CarouselRef>(null);
   const [current, setCurrent] = useState(0);
+  const width = Math.min(screen.width, sizes.column);
+  const swipe = useCardSwipe(cards.length, width, setCurrent);
   const [viewed, setViewed] = useState<{ card: StopCard; imageId: string }>();
 
   if (cards.length === 0) {
@@ -56,17 +51,15 @@ export function StopDeck({ papers }: { papers: StopPapers }) {
         // Its cards keep the height that they first measure.
         key={`${screen.width} ${screen.height} ${screen.fontScale}`}
         ref={carousel}
+        {...swipe}
         data={cards}
         keyExtractor={({ id }) => id}
         defaultIndex={current}
         // No card is blank while it slides in.
         renderWindowSize={cards.length}
         loop={false}
-        animation={SLIDE}
-        onConfigurePanGesture={swipeSidewaysOnly}
-        onSnapToItem={setCurrent}
         // Without a width it stays invisible until it has measured itself.
-        style={[styles.fill, { width: Math.min(screen.width, sizes.column) }]}
+        style={[styles.fill, { width }]}
         renderItem={({ item: card, index, relativeProgress }) => (
           <Coverable covered={index !== current} style={styles.fill}>
             <PaperCard
