@@ -20,8 +20,6 @@ const TABS: { name: keyof TabRoutes; title: StringKey; icon: IconName }[] = [
   { name: 'Settings', title: 'shell.tabs.settings', icon: 'cog' },
 ];
 
-const Nothing = () => null;
-
 export function TabNavigator() {
   const { t } = useLocalizer();
   const [actionsOpen, setActionsOpen] = useState(false);
@@ -36,7 +34,7 @@ export function TabNavigator() {
           <Tab.Screen
             key={name}
             name={name}
-            getComponent={tabScreens[name]?.load ?? (() => Nothing)}
+            getComponent={tabScreens[name].load}
             options={{
               title: t(title),
               tabBarIcon: ({ color, size }) => <Icon name={icon} color={color} size={size} />,

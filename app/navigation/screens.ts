@@ -1,5 +1,4 @@
 import { accidentScreens } from '@/src/features/accidents/presentation/routes';
-import { backupScreens } from '@/src/features/backup/presentation/routes';
 import { documentScreens } from '@/src/features/documents/presentation/routes';
 import { helpScreens } from '@/src/features/help/presentation/routes';
 import { historyScreens } from '@/src/features/history/presentation/routes';
@@ -12,9 +11,8 @@ import { transferScreens } from '@/src/features/transfer/presentation/routes';
 import { vehicleScreens } from '@/src/features/vehicles/presentation/routes';
 import type { ScreenEntry, Screens, StackRoutes } from '@/src/infrastructure/navigation/routes';
 
-export const screens: Screens = {
+export const screens: Omit<Required<Screens>, 'Tabs'> = {
   ...accidentScreens,
-  ...backupScreens,
   ...documentScreens,
   ...helpScreens,
   ...historyScreens,

@@ -1,6 +1,6 @@
 import { cached } from '@/src/shared/cached';
 
-import { type Answers, type Questions, withRoles } from './Answers';
+import { type Questions, withRoles } from './Answers';
 import { keyOf } from './cells/words';
 import { inferConventions } from './conventions';
 import type { Column, EntryCells, LogFile } from './formats/LogFile';
