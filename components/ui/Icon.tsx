@@ -1,11 +1,15 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import createIconSet from '@expo/vector-icons/createIconSet';
 
+import glyphMap from '@/assets/icons/glyphMap.json';
 import type { ColorName } from '@/src/infrastructure/theme/tokens';
 import { useTheme } from '@/src/infrastructure/theme/useTheme';
 
-export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
+/** A Material Design Icons name. After adding one to the source, run `npm run icons` to regenerate the font subset. */
+export type IconName = keyof typeof glyphMap;
 
-export const iconFont = MaterialCommunityIcons.font;
+const IconSet = createIconSet(glyphMap, 'icons', require('@/assets/icons/icons.ttf'));
+
+export const iconFont = IconSet.font;
 
 interface IconProps {
   name: IconName;
@@ -17,5 +21,5 @@ interface IconProps {
 /** Decoration: screen readers skip it, so the words beside it or its control's label must say the same. */
 export function Icon({ name, size = 24, color = 'text' }: IconProps) {
   const colors: Record<string, string> = useTheme().colors;
-  return <MaterialCommunityIcons aria-hidden name={name} size={size} color={colors[color] ?? color} />;
+  return <IconSet aria-hidden name={name} size={size} color={colors[color] ?? color} />;
 }

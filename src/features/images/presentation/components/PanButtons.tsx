@@ -5,20 +5,20 @@ import { makeStyles } from '@/src/infrastructure/theme/makeStyles';
 import type { Point } from '../../domain/zoom';
 
 const DIRECTIONS = [
-  { name: 'left', toward: { x: -1, y: 0 } },
-  { name: 'right', toward: { x: 1, y: 0 } },
-  { name: 'up', toward: { x: 0, y: -1 } },
-  { name: 'down', toward: { x: 0, y: 1 } },
+  { name: 'left', icon: 'arrow-left', toward: { x: -1, y: 0 } },
+  { name: 'right', icon: 'arrow-right', toward: { x: 1, y: 0 } },
+  { name: 'up', icon: 'arrow-up', toward: { x: 0, y: -1 } },
+  { name: 'down', icon: 'arrow-down', toward: { x: 0, y: 1 } },
 ] as const;
 
 /** An arrow at the middle of each edge of its parent. */
 export function PanButtons({ onLook }: { onLook(toward: Point): void }) {
   const { t } = useLocalizer();
   const styles = useStyles();
-  return DIRECTIONS.map(({ name, toward }) => (
+  return DIRECTIONS.map(({ name, icon, toward }) => (
     <IconButton
       key={name}
-      icon={`arrow-${name}`}
+      icon={icon}
       color="onViewer"
       label={t(`images.look.${name}`)}
       onPress={() => onLook(toward)}

@@ -67,7 +67,7 @@ export function PhotoSheet({ draft, photo, onClose }: DraftProps & { photo: Repo
     <Button
       variant="outline"
       compact
-      icon={`arrow-${direction}`}
+      icon={direction === 'up' ? 'arrow-up' : 'arrow-down'}
       label={t(`accidents.photos.${direction}`)}
       disabled={disabled}
       onPress={() => draft.movePhoto(index, to)}
