@@ -4,18 +4,16 @@ import {
   addParty,
   addPhotos,
   captionPhoto,
-  field,
-  fillIn,
   goToStep,
   listedReport,
   openReport,
   option,
   photoCard,
   photoCount,
-  press,
   startReport,
   untilSaved,
 } from './steps/accidents';
+import { fillFields, getField, pressButtons } from './steps/controls';
 import { scanLicense } from './steps/scanning';
 import { deleteVehicle } from './steps/vehicles';
 
@@ -28,12 +26,12 @@ test('acceptance 6: a draft survives a kill, and resumes at Photos with its data
   await phone.open({ now: '2027-01-07T08:42' });
   await phone.unlock();
   await startReport(page);
-  await fillIn(page, { Address: 'Mill Road at 4th Avenue', 'Other vehicle': 'Gray van' });
-  await press(page, 'Use my location');
-  await press(page, 'Next');
+  await fillFields(page, { Address: 'Mill Road at 4th Avenue', 'Other vehicle': 'Gray van' });
+  await pressButtons(page, 'Use my location');
+  await pressButtons(page, 'Next');
   await addParty(page, 'Driver', { Name: 'Jordan Example', Email: 'jordan@exa' });
   await addParty(page, 'Witness', { Phone: '555 0163' });
-  await press(page, 'Next');
+  await pressButtons(page, 'Next');
   await addPhotos(phone, [await phone.makePhoto()]);
   await captionPhoto(page, 1, 'Rear bumper');
   await untilSaved(page);
@@ -46,11 +44,11 @@ test('acceptance 6: a draft survives a kill, and resumes at Photos with its data
   await expect(photoCard(page, 1)).toContainText('Rear bumper');
   await expect(photoCard(page, 1).locator('img')).toHaveAttribute('src', /^data:image\/jpeg/);
 
-  await press(page, 'Back');
-  await expect(field(page, 'Email')).toHaveValue('jordan@exa');
-  await expect(field(page.getByRole('group', { name: 'Witness 1' }), 'Phone')).toHaveValue('555 0163');
-  await press(page, 'Back');
-  await expect(field(page, 'Other vehicle')).toHaveValue('Gray van');
+  await pressButtons(page, 'Back');
+  await expect(getField(page, 'Email')).toHaveValue('jordan@exa');
+  await expect(getField(page.getByRole('group', { name: 'Witness 1' }), 'Phone')).toHaveValue('555 0163');
+  await pressButtons(page, 'Back');
+  await expect(getField(page, 'Other vehicle')).toHaveValue('Gray van');
   await expect(page.getByText('37.80437, -122.27111')).toBeVisible();
 });
 
@@ -59,27 +57,27 @@ test('a report is deleted by a swipe or its button, after a question', async ({ 
   await phone.unlock();
   for (const Address of ['First Street', 'Second Street']) {
     await startReport(page);
-    await fillIn(page, { Address });
-    await press(page, 'Close');
+    await fillFields(page, { Address });
+    await pressButtons(page, 'Close');
   }
 
   await page.getByRole('button', { name: 'Delete report' }).first().click();
-  await press(page, 'Cancel');
+  await pressButtons(page, 'Cancel');
   await listedReport(page, 'First Street').hover();
   const { x, y } = await centerOf(listedReport(page, 'First Street'));
   await page.mouse.down();
   await page.mouse.move(x - 140, y, { steps: 8 });
   await page.mouse.up();
-  await press(page, 'Delete');
+  await pressButtons(page, 'Delete');
   await expect(listedReport(page, 'Second Street')).toBeVisible();
   await expect(listedReport(page, 'First Street')).toBeHidden();
 
   await page.getByRole('button', { name: 'Delete report' }).click();
-  await press(page, 'Delete');
+  await pressButtons(page, 'Delete');
   await expect(page.getByText('No accident reports')).toBeVisible();
 
   await page.getByRole('button', { name: 'New report' }).dblclick();
-  await press(page, 'Close');
+  await pressButtons(page, 'Close');
   await expect(listedReport(page, 'Draft')).toHaveCount(1);
 });
 
@@ -90,24 +88,24 @@ test('a shared report stays shared while it is only looked at, and an edit makes
   await phone.open({ sample: true });
   await phone.unlock();
   await openReport(page, '(sample), Ready');
-  await press(page, 'Preview PDF');
-  await press(page, 'Share');
+  await pressButtons(page, 'Preview PDF');
+  await pressButtons(page, 'Share');
   await phone.answer('Cancel');
-  await press(page, 'Done');
+  await pressButtons(page, 'Done');
 
   await openReport(page, '(sample), Shared');
   for (const step of ['Scene', 'People', 'Photos', 'Review', 'Notes'] as const) {
     await goToStep(page, step);
     if (step === 'Photos') await captionPhoto(page, 1, 'Junction, looking north');
   }
-  await press(page, 'Close');
+  await pressButtons(page, 'Close');
 
   await openReport(page, '(sample), Shared');
-  await press(page, 'Later, from your insurer');
-  await fillIn(page, { 'Claim number': 'C-90210' });
+  await pressButtons(page, 'Later, from your insurer');
+  await fillFields(page, { 'Claim number': 'C-90210' });
   await goToStep(page, 'Review');
   await expect(page.getByText('Last shared')).toBeVisible();
-  await press(page, 'Close');
+  await pressButtons(page, 'Close');
   await expect(listedReport(page, '4th Avenue (sample), Draft')).toBeVisible();
 });
 
@@ -115,11 +113,11 @@ test('photos: the camera on any step, the shot list, and reordering by button an
   await phone.open();
   await phone.unlock();
   await startReport(page);
-  await press(page, 'Take a photo');
+  await pressButtons(page, 'Take a photo');
   await phone.answer('Take picture');
   await expect(page.getByRole('img', { name: '1 photo' })).toBeVisible();
   await goToStep(page, 'Photos');
-  await press(page, 'My damage, still to take');
+  await pressButtons(page, 'My damage, still to take');
   await phone.answer('Take picture');
   await expect(page.getByRole('button', { name: 'My damage, taken' })).toBeVisible();
   await addPhotos(phone, [await phone.makePhoto()], 3);
@@ -128,9 +126,9 @@ test('photos: the camera on any step, the shot list, and reordering by button an
   await photoCard(page, 3).click();
   await option(page, 'It shows', 'Their damage').click();
   await expect(option(page, 'Category', 'Damage')).toBeChecked();
-  await press(page, 'Move up');
-  await press(page, 'Move up');
-  await press(page, 'Done');
+  await pressButtons(page, 'Move up');
+  await pressButtons(page, 'Move up');
+  await pressButtons(page, 'Done');
   await expect(page.getByRole('button', { name: 'Their damage, taken' })).toBeVisible();
   const cards = page.getByRole('button', { name: /^Photo \d/ });
   await expect(cards).toContainText(['Their damage', 'Junction', 'My damage']);
@@ -145,10 +143,10 @@ test('photos: the camera on any step, the shot list, and reordering by button an
   await expect(cards).toContainText(['Junction', 'Their damage', 'My damage']);
 
   await photoCard(page, 3).click();
-  await press(page, 'Remove photo');
-  await press(page, 'Remove');
+  await pressButtons(page, 'Remove photo');
+  await pressButtons(page, 'Remove');
   await expect(page.getByRole('button', { name: 'My damage, still to take' })).toBeVisible();
-  await press(page, 'Close');
+  await pressButtons(page, 'Close');
   await openReport(page, 'Draft');
   await expect(photoCount(page, 2)).toBeVisible();
   await expect(cards).toContainText(['Junction', 'Their damage']);
@@ -161,11 +159,11 @@ test('who I am: filled in by one tap, shown on a guarded card, and kept when the
   await phone.open({ sample: true });
   await phone.unlock();
   await startReport(page);
-  await fillIn(page, { Address: 'Harbor Bridge' });
+  await fillFields(page, { Address: 'Harbor Bridge' });
   await option(page, 'My vehicle', 'Rental or borrowed').click();
-  await fillIn(page, { Plate: '9RNT204' });
+  await fillFields(page, { Plate: '9RNT204' });
   await option(page, 'My vehicle', 'Family wagon').click();
-  await press(page, 'Replace');
+  await pressButtons(page, 'Replace');
   const copy = page.getByText('KT-482 · Northwind Mutual · NM-204811');
   await expect(copy).toBeVisible();
 
@@ -176,13 +174,13 @@ test('who I am: filled in by one tap, shown on a guarded card, and kept when the
     'NameAlex SamplePhone(510) 555-0142PlateKT-482InsurerNorthwind MutualPolicy numberNM-204811',
   );
   await expect(page.locator('#root').getByRole('button')).toHaveText([/Exit/]);
-  await press(page, 'Exit');
+  await pressButtons(page, 'Exit');
   await phone.refuse();
   await expect(card).toBeVisible();
-  await press(page, 'Exit');
+  await pressButtons(page, 'Exit');
   await phone.approve();
   await goToStep(page, 'Scene');
-  await press(page, 'Close');
+  await pressButtons(page, 'Close');
 
   await page.getByRole('tab', { name: 'Vault' }).click();
   await deleteVehicle(page, 'Family wagon');
@@ -204,21 +202,21 @@ test('people: safety first, a scanned license, and removing one of several', asy
   await addParty(page, 'Driver', { Plate: 'FIRST' });
   await scanLicense(phone);
   const first = page.getByRole('group', { name: 'Driver 1' });
-  await expect(field(first, 'Name')).toHaveValue(/^Robin Lee Specimen$/i);
-  await expect(field(first, 'License number')).toHaveValue('W5550172');
+  await expect(getField(first, 'Name')).toHaveValue(/^Robin Lee Specimen$/i);
+  await expect(getField(first, 'License number')).toHaveValue('W5550172');
 
   const second = await addParty(page, 'Driver');
   await second.getByRole('switch', { name: 'Unknown, left the scene' }).click();
-  await fillIn(second, { Plate: 'SECOND', Color: 'Red' });
-  await press(page, 'Remove: Driver 1');
-  await press(page, 'Remove');
-  await press(page, 'Close');
+  await fillFields(second, { Plate: 'SECOND', Color: 'Red' });
+  await pressButtons(page, 'Remove: Driver 1');
+  await pressButtons(page, 'Remove');
+  await pressButtons(page, 'Close');
 
   await openReport(page, 'Draft');
   await expect(page.getByRole('group', { name: /^Driver/ })).toHaveCount(1);
-  await expect(field(first, 'Plate')).toHaveValue('SECOND');
-  await press(first, 'More about this driver');
-  await expect(field(first, 'Name')).toHaveValue('');
+  await expect(getField(first, 'Plate')).toHaveValue('SECOND');
+  await pressButtons(first, 'More about this driver');
+  await expect(getField(first, 'Name')).toHaveValue('');
   await addParty(page, 'Witness');
   await goToStep(page, 'Review');
   await expect(page.getByRole('button', { name: '1 driver · 1 other person, Someone was hurt' })).toBeVisible();

@@ -1,6 +1,7 @@
 import { expect, test } from '@/test/support/e2e';
 
-import { addParty, addPhotos, field, goToStep, photoCard, press, startReport, untilSaved } from './steps/accidents';
+import { addParty, addPhotos, goToStep, photoCard, startReport, untilSaved } from './steps/accidents';
+import { getField, pressButtons } from './steps/controls';
 
 /** Runs in the page. Through React's hook for developer tools, notes each label and text that is rendered again. */
 function watchRenders() {
@@ -41,24 +42,24 @@ test('in a full draft, a 31st photo is refused and a keystroke renders only its 
   await goToStep(page, 'Photos');
   await addPhotos(phone, Array(31).fill(await phone.makePhoto({ width: 160, height: 120 })), 30);
   await expect(page.getByRole('alert')).toContainText('up to 30 photos');
-  await press(page, 'Dismiss');
-  await press(page, 'Camera');
+  await pressButtons(page, 'Dismiss');
+  await pressButtons(page, 'Camera');
   await expect(page.getByRole('alert')).toContainText('up to 30 photos');
 
   await photoCard(page, 2).click();
-  expect(await renderedByKeystroke(page, field(page, 'Caption'))).toEqual(['Caption']);
-  await field(page, 'Caption').fill('x'.repeat(201));
-  await press(page, 'Done');
+  expect(await renderedByKeystroke(page, getField(page, 'Caption'))).toEqual(['Caption']);
+  await getField(page, 'Caption').fill('x'.repeat(201));
+  await pressButtons(page, 'Done');
   await expect(page.getByText('Use at most 200 characters.')).toBeVisible();
-  await field(page, 'Caption').fill('Short again');
-  await press(page, 'Done');
+  await getField(page, 'Caption').fill('Short again');
+  await pressButtons(page, 'Done');
 
   await goToStep(page, 'People');
   await addParty(page, 'Driver');
   const witness = await addParty(page, 'Witness');
-  expect(await renderedByKeystroke(page, field(witness, 'Statement'))).toEqual(['Statement']);
+  expect(await renderedByKeystroke(page, getField(witness, 'Statement'))).toEqual(['Statement']);
   await goToStep(page, 'Notes');
-  expect(await renderedByKeystroke(page, field(page, 'Weather'))).toEqual(['Weather']);
+  expect(await renderedByKeystroke(page, getField(page, 'Weather'))).toEqual(['Weather']);
   await goToStep(page, 'Scene');
-  expect(await renderedByKeystroke(page, field(page, 'Address'))).toEqual(['Address']);
+  expect(await renderedByKeystroke(page, getField(page, 'Address'))).toEqual(['Address']);
 });

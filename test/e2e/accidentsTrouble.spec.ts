@@ -5,18 +5,16 @@ import { NOT_AN_IMAGE } from '@/test/support/photos';
 import {
   addParty,
   addPhotos,
-  field,
-  fillIn,
   goToStep,
   listedReport,
   openReport,
   photoCard,
   photoCount,
-  press,
   saveState,
   startReport,
   untilSaved,
 } from './steps/accidents';
+import { fillFields, getField, pressButtons } from './steps/controls';
 
 const alert = (page, text) => page.getByRole('alert').filter({ hasText: text });
 
@@ -31,46 +29,46 @@ test('no location, no camera and a file that is no image: each is explained, and
   phone,
 }) => {
   await phone.deny('location');
-  await press(page, 'Use my location');
+  await pressButtons(page, 'Use my location');
   await expect(alert(page, 'Location unavailable').getByRole('button', { name: 'Open settings' })).toBeVisible();
 
   await phone.allow('location');
   await phone.setGps('silent');
-  await press(page, 'Use my location');
-  await fillIn(page, { Address: 'Typed while waiting' });
+  await pressButtons(page, 'Use my location');
+  await fillFields(page, { Address: 'Typed while waiting' });
   await expect(page.getByText('Finding your location')).toBeVisible();
 
   await goToStep(page, 'Photos');
   await phone.deny('camera');
-  await press(page, 'Camera');
+  await pressButtons(page, 'Camera');
   await expect(alert(page, 'isn’t allowed to use the camera')).toBeVisible();
   await addPhotos(phone, [NOT_AN_IMAGE, await phone.makePhoto()], 1);
   await expect(alert(page, 'isn’t a picture')).toBeVisible();
 
   await goToStep(page, 'Scene');
   await expect(alert(page, 'Location unavailable')).toBeVisible({ timeout: 30_000 });
-  await expect(field(page, 'Address')).toHaveValue('Typed while waiting');
+  await expect(getField(page, 'Address')).toHaveValue('Typed while waiting');
 });
 
 test('text over its limit is refused with the draft intact, and a report without a time has no PDF', async ({
   page,
   phone,
 }) => {
-  await fillIn(page, { Address: 'Mill Road' });
-  await fillIn(page, { Address: 'x'.repeat(201), 'Other vehicle': 'Gray van' });
+  await fillFields(page, { Address: 'Mill Road' });
+  await fillFields(page, { Address: 'x'.repeat(201), 'Other vehicle': 'Gray van' });
   await expect(alert(page, 'Use at most 200 characters.')).toBeVisible();
   await expect(saveState(page, 'Not saved')).toBeVisible();
-  await press(page, 'Next');
-  await expect(field(page, 'Address')).toBeFocused();
-  await press(page, 'Close');
-  await press(page, 'Leave');
+  await pressButtons(page, 'Next');
+  await expect(getField(page, 'Address')).toBeFocused();
+  await pressButtons(page, 'Close');
+  await pressButtons(page, 'Leave');
 
   await openReport(page, 'Mill Road');
-  await expect(field(page, 'Other vehicle')).toHaveValue('Gray van');
-  await press(page, 'Clear Date');
+  await expect(getField(page, 'Other vehicle')).toHaveValue('Gray van');
+  await pressButtons(page, 'Clear Date');
   await goToStep(page, 'Review');
   await expect(page.getByRole('button', { name: 'Preview PDF' })).toBeDisabled();
-  await press(page, 'Set date and time');
+  await pressButtons(page, 'Set date and time');
   await phone.setDate('Date', '2027-02-01');
   await expect(alert(page, 'in the future')).toBeVisible();
   await phone.setDate('Date', '2026-07-04');
@@ -84,27 +82,27 @@ test('storage full in the wizard: a message, the input kept, a question before l
   page,
   phone,
 }) => {
-  await fillIn(page, { Address: 'Mill Road' });
+  await fillFields(page, { Address: 'Mill Road' });
   await untilSaved(page);
   await phone.fillStorage();
-  await fillIn(page, { Address: 'Given up' });
-  await press(page, 'Close');
-  await press(page, 'Leave');
+  await fillFields(page, { Address: 'Given up' });
+  await pressButtons(page, 'Close');
+  await pressButtons(page, 'Leave');
 
   await openReport(page, 'Mill Road');
   await untilSaved(page);
-  await fillIn(page, { Address: 'Mill Road at 4th Avenue' });
+  await fillFields(page, { Address: 'Mill Road at 4th Avenue' });
   await expect(alert(page, 'storage is full')).toBeVisible();
   await expect(saveState(page, 'Not saved')).toBeVisible();
-  await press(page, 'Close');
-  await press(page, 'Stay');
-  await expect(field(page, 'Address')).toHaveValue('Mill Road at 4th Avenue');
+  await pressButtons(page, 'Close');
+  await pressButtons(page, 'Stay');
+  await expect(getField(page, 'Address')).toHaveValue('Mill Road at 4th Avenue');
 
   await phone.freeStorage();
-  await press(page, 'Retry');
+  await pressButtons(page, 'Retry');
   await untilSaved(page);
   await expect(alert(page, 'storage is full')).toBeHidden();
-  await press(page, 'Close');
+  await pressButtons(page, 'Close');
   await expect(listedReport(page, 'Mill Road at 4th Avenue')).toBeVisible();
 });
 
@@ -116,7 +114,7 @@ test('a lock keeps unsaved text and the photo being taken, and leaves nothing in
   await phone.fillStorage();
   await addParty(page, 'Witness', { Statement: MARK });
   await expect(saveState(page, 'Not saved')).toBeVisible();
-  await press(page, 'Take a photo');
+  await pressButtons(page, 'Take a photo');
   await expect(phone.sheet).toBeVisible();
   await phone.freeStorage();
   await phone.setPresence('background');
@@ -126,7 +124,7 @@ test('a lock keeps unsaved text and the photo being taken, and leaves nothing in
   await phone.unlock();
 
   await page.getByRole('button', { name: /^Continue/ }).click();
-  await expect(field(page, 'Statement')).toHaveValue(MARK);
+  await expect(getField(page, 'Statement')).toHaveValue(MARK);
   await goToStep(page, 'Photos');
   await expect(photoCard(page, 1)).toBeVisible();
   await untilSaved(page);
@@ -134,7 +132,7 @@ test('a lock keeps unsaved text and the photo being taken, and leaves nothing in
   await phone.unlock();
   await openReport(page, 'Draft');
   await expect(photoCount(page, 1)).toBeVisible();
-  await press(page, 'Back');
-  await expect(field(page, 'Statement')).toHaveValue(MARK);
+  await pressButtons(page, 'Back');
+  await expect(getField(page, 'Statement')).toHaveValue(MARK);
   expect(leakingFiles(phone.folder, [MARK, 'JFIF\0\x01\x01'])).toEqual([]);
 });

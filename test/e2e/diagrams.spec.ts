@@ -1,6 +1,7 @@
 import { expect, test } from '@/test/support/e2e';
 
-import { goToStep, openReport, option, press, startReport, untilSaved } from './steps/accidents';
+import { goToStep, openReport, option, startReport, untilSaved } from './steps/accidents';
+import { pressButtons } from './steps/controls';
 import { dragOnSketch, sketchCanvas } from './steps/diagrams';
 
 test.use({ hasTouch: true, viewport: { width: 320, height: 568 } });
@@ -33,14 +34,14 @@ test('a sketch is made by finger or by buttons, scrolls nothing, is undone, and 
   await expect(line).toBeVisible();
   expect(await scrolled()).toEqual(before);
 
-  await press(page, 'Move left');
-  await press(page, 'Rotate left');
+  await pressButtons(page, 'Move left');
+  await pressButtons(page, 'Rotate left');
   await expect(carAt(217, 200, 75)).toBeVisible();
-  await press(page, 'Clear the sketch');
+  await pressButtons(page, 'Clear the sketch');
   await expect(line).toBeHidden();
-  await press(page, 'Undo');
-  await press(page, 'Undo');
-  await press(page, 'Done');
+  await pressButtons(page, 'Undo');
+  await pressButtons(page, 'Undo');
+  await pressButtons(page, 'Done');
   await untilSaved(page);
 
   await phone.kill();
@@ -49,7 +50,7 @@ test('a sketch is made by finger or by buttons, scrolls nothing, is undone, and 
   await page.getByRole('button', { name: 'Edit the sketch' }).click();
   await expect(option(page, 'Road layout', 'Roundabout')).toBeChecked();
   await expect(line).toBeVisible();
-  await press(page, 'Undo');
+  await pressButtons(page, 'Undo');
   await expect(line).toBeHidden();
   await expect(carAt(217, 200, 90)).toBeVisible();
 });

@@ -1,7 +1,8 @@
 import { expect, test } from '@/test/support/e2e';
 
 import { addDocument, chip, fillDocument } from './steps/documents';
-import { addVehicle, button, field, openVehicle, saveForm } from './steps/vehicles';
+import { getButton, getField } from './steps/controls';
+import { addVehicle, openVehicle, saveForm } from './steps/vehicles';
 
 const POLICY = { 'Policy number': 'NM-1', Insurer: 'Northwind', 'Claims phone': '555-0119', Expires: '2027-03-14' };
 
@@ -12,23 +13,23 @@ test.beforeEach(async ({ page, phone }) => {
 });
 
 async function photograph(page, phone, slot) {
-  await button(page, slot).click();
-  await button(page, 'Camera').click();
+  await getButton(page, slot).click();
+  await getButton(page, 'Camera').click();
   await phone.answer('Take picture');
   await expect(page.getByRole('dialog')).toHaveCount(0);
 }
 
 async function duringStop(page, phone, look) {
-  await button(page, 'Traffic Stop').click();
+  await getButton(page, 'Traffic Stop').click();
   await look();
-  await button(page, 'Exit').click();
+  await getButton(page, 'Exit').click();
   await phone.approve();
 }
 
 test('the document form keeps its input through bad input, a lock and full storage', async ({ page, phone }) => {
   await chip(page, 'License', 'Missing').click();
   await fillDocument(page, phone, { 'Issued by': 'California', Issued: '2027-02-02', Expires: '2027-02-01' });
-  await button(page, 'Save').click();
+  await getButton(page, 'Save').click();
   await expect(page.getByRole('alert')).toContainText([
     'Enter the number, or add an image of the front.',
     'It can’t expire before it was issued.',
@@ -39,19 +40,19 @@ test('the document form keeps its input through bad input, a lock and full stora
 
   await phone.background(60);
   await phone.unlock();
-  await button(page, /^Continue/).click();
-  await expect(field(page, 'Issued by')).toHaveValue('California');
+  await getButton(page, /^Continue/).click();
+  await expect(getField(page, 'Issued by')).toHaveValue('California');
   await phone.fillStorage();
-  await button(page, 'Save').click();
+  await getButton(page, 'Save').click();
   await expect(page.getByRole('alert')).toContainText('storage is full');
   await phone.freeStorage();
   await saveForm(page);
 
-  await button(page, 'License has expired, Feb 1, 2027').click();
-  await expect(button(page, 'Add back')).toBeVisible();
-  await expect(button(page, 'Add front')).toHaveCount(0);
-  await button(page, 'Delete document').click();
-  await button(page, 'Delete').click();
+  await getButton(page, 'License has expired, Feb 1, 2027').click();
+  await expect(getButton(page, 'Add back')).toBeVisible();
+  await expect(getButton(page, 'Add front')).toHaveCount(0);
+  await getButton(page, 'Delete document').click();
+  await getButton(page, 'Delete').click();
   await expect(chip(page, 'License', 'Missing')).toBeVisible();
 });
 
@@ -63,14 +64,14 @@ test('a document expires at local midnight, with the app left open', async ({ pa
   await addDocument(page, phone, 'Registration', { Expires: '2027-04-01' });
   await expect(chip(page, 'Registration', 'Valid')).toBeVisible();
   await returnAt('2027-03-02T00:01');
-  await expect(button(page, /^Registration expires in 30 days/)).toBeVisible();
+  await expect(getButton(page, /^Registration expires in 30 days/)).toBeVisible();
 
   await returnAt('2027-04-01T23:30');
-  await expect(button(page, /^Registration expires today/)).toBeVisible();
+  await expect(getButton(page, /^Registration expires today/)).toBeVisible();
   await openVehicle(page, 'KT-482');
-  await expect(button(page, 'Registration, Expiring, Expires today')).toBeVisible();
+  await expect(getButton(page, 'Registration, Expiring, Expires today')).toBeVisible();
   await returnAt('2027-04-01T23:59:56');
-  await expect(button(page, 'Registration, Expired, Ended Apr 1, 2027')).toBeVisible();
+  await expect(getButton(page, 'Registration, Expired, Ended Apr 1, 2027')).toBeVisible();
 });
 
 test('renewed early, the old card is shown until the new one takes over, and stays viewable', async ({
@@ -82,11 +83,11 @@ test('renewed early, the old card is shown until the new one takes over, and sta
   await photograph(page, phone, 'Add image');
   await saveForm(page);
 
-  await button(page, /^Insurance expires in 13 days/).click();
-  await button(page, 'Renew').click();
-  await expect(button(page, /^Starts/)).toContainText('Mar 15, 2027');
+  await getButton(page, /^Insurance expires in 13 days/).click();
+  await getButton(page, 'Renew').click();
+  await expect(getButton(page, /^Starts/)).toContainText('Mar 15, 2027');
   for (const label of ['Policy number', 'Insurer', 'Claims phone'])
-    await expect(field(page, label)).toHaveValue(POLICY[label]);
+    await expect(getField(page, label)).toHaveValue(POLICY[label]);
   await expect(page.getByText('Images · 0 of 4')).toBeVisible();
   await fillDocument(page, phone, { Expires: '2027-09-14' });
   await saveForm(page);
@@ -96,28 +97,28 @@ test('renewed early, the old card is shown until the new one takes over, and sta
   await phone.setClock('2027-03-15T00:01');
   await duringStop(page, phone, () => expect(page.getByText('September 14, 2027')).toBeVisible());
   await openVehicle(page, 'KT-482');
-  await button(page, '1 past document').click();
-  await button(page, 'Insurance, Until Mar 14, 2027').click();
+  await getButton(page, '1 past document').click();
+  await getButton(page, 'Insurance, Until Mar 14, 2027').click();
   await expect(page.getByText('Images · 1 of 4')).toBeVisible();
-  await button(page, 'View renewal').click();
-  await expect(button(page, /^Expires/)).toContainText('Sep 14, 2027');
+  await getButton(page, 'View renewal').click();
+  await expect(getButton(page, /^Expires/)).toContainText('Sep 14, 2027');
 });
 
 test('a gap before a renewal is pointed out, and the old expiry keeps warning', async ({ page, phone }) => {
   await addDocument(page, phone, 'Insurance', POLICY);
   await chip(page, 'Insurance', 'Expiring').click();
-  await button(page, 'Renew').click();
+  await getButton(page, 'Renew').click();
   await fillDocument(page, phone, { Starts: '2027-03-18', Expires: '2027-09-17' });
   await expect(page.getByRole('alert')).toContainText('Insurance: a gap of 3 days');
   await saveForm(page);
 
   await openVehicle(page, 'KT-482');
   await expect(page.getByRole('alert')).toContainText('Mar 15, 2027 to Mar 17, 2027');
-  await expect(button(page, 'Insurance, Expiring, 13 days left')).toBeVisible();
-  await button(page, 'Insurance, Starts Mar 18, 2027').click();
+  await expect(getButton(page, 'Insurance, Expiring, 13 days left')).toBeVisible();
+  await getButton(page, 'Insurance, Starts Mar 18, 2027').click();
   await fillDocument(page, phone, { Starts: '2027-03-15' });
   await saveForm(page);
-  await expect(button(page, 'Insurance, Valid, Renewed')).toBeVisible();
+  await expect(getButton(page, 'Insurance, Valid, Renewed')).toBeVisible();
   await expect(page.getByRole('alert')).toHaveCount(0);
 });
 
@@ -126,25 +127,25 @@ test('further kinds warn like the rest, add no chip, and join a traffic stop onl
   phone,
 }) => {
   await openVehicle(page, 'KT-482');
-  await button(page, 'Add a document').click();
-  await button(page, 'Inspection').click();
+  await getButton(page, 'Add a document').click();
+  await getButton(page, 'Inspection').click();
   await fillDocument(page, phone, { 'Certificate number': 'SMOG-77', Expires: '2027-03-02' });
   await saveForm(page);
 
-  await button(page, 'Add a document').click();
-  await button(page, 'Roadside assistance').click();
-  await button(page, 'Type: Roadside assistance').click();
+  await getButton(page, 'Add a document').click();
+  await getButton(page, 'Roadside assistance').click();
+  await getButton(page, 'Type: Roadside assistance').click();
   await page.getByRole('radio', { name: 'Other document' }).click();
-  await button(page, 'Save').click();
+  await getButton(page, 'Save').click();
   await expect(page.getByRole('alert')).toContainText('Give this document a title.');
   await fillDocument(page, phone, { Title: 'Parking permit', Number: 'ZONE-F' });
   await page.getByRole('switch', { name: 'Show at a traffic stop' }).click();
   await saveForm(page);
-  await expect(button(page, 'Parking permit, Valid, No expiry date')).toBeVisible();
+  await expect(getButton(page, 'Parking permit, Valid, No expiry date')).toBeVisible();
 
-  await button(page, 'Back').click();
-  await expect(button(page, /^Inspection expires tomorrow/)).toBeVisible();
-  await expect(button(page, /, (Valid|Expiring|Expired|Missing)$/)).toHaveCount(3);
+  await getButton(page, 'Back').click();
+  await expect(getButton(page, /^Inspection expires tomorrow/)).toBeVisible();
+  await expect(getButton(page, /, (Valid|Expiring|Expired|Missing)$/)).toHaveCount(3);
   await expect.poll(async () => (await phone.notifications()).length).toBe(1);
   await duringStop(page, phone, async () => {
     await expect(page.getByText('ZONE-F')).toBeVisible();
@@ -164,8 +165,8 @@ test.describe('after travel', () => {
     await phone.kill();
     await phone.unlock();
     expect(await page.evaluate(() => Intl.DateTimeFormat().resolvedOptions().timeZone)).toBe('Pacific/Auckland');
-    await button(page, 'Registration expires next, KT-482 · Mar 1, 2028').click();
-    await button(page, /^Expires/).click();
+    await getButton(page, 'Registration expires next, KT-482 · Mar 1, 2028').click();
+    await getButton(page, /^Expires/).click();
     await expect(phone.sheet.locator('input')).toHaveValue('2028-03-01');
   });
 });

@@ -1,7 +1,7 @@
 import { plusDays } from '@/src/shared/day';
 import { expect, test } from '@/test/support/e2e';
 
-import { button, press } from './steps/images';
+import { getButton, pressButtons } from './steps/controls';
 import { startMaintenance } from './steps/maintenance';
 
 const COUNT = 120;
@@ -13,11 +13,11 @@ test('a long log scrolls to its oldest service with only a few rows drawn', asyn
   );
   const buffer = Buffer.from(['Date,Odometer,Service', ...rows].join('\n'));
   await startMaintenance(phone);
-  await press(page, 'Import history');
+  await pressButtons(page, 'Import history');
   await phone.chooseFiles('Choose a file', { name: 'log.csv', mimeType: 'text/csv', buffer });
-  await press(page, `Import ${COUNT} entries`, 'View history');
+  await pressButtons(page, `Import ${COUNT} entries`, 'View history');
 
-  const jobs = button(page, /^Job \d+, /);
+  const jobs = getButton(page, /^Job \d+, /);
   await expect(jobs.first()).toHaveAccessibleName(/^Job 1, Jun 30, 2026/);
   await expect(async () => {
     await jobs.last().evaluate((row) => row.scrollIntoView());

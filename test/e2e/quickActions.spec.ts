@@ -1,11 +1,12 @@
 import { expect, test } from '@/test/support/e2e';
 
 import { chip } from './steps/documents';
-import { addVehicle, button, fillFields, openVehicle, saveForm } from './steps/vehicles';
+import { fillFields, getButton } from './steps/controls';
+import { addVehicle, openVehicle, saveForm } from './steps/vehicles';
 
 async function choose(page, ...options) {
-  await button(page, 'Quick actions').click();
-  for (const option of options) await button(page.getByRole('dialog'), option).click();
+  await getButton(page, 'Quick actions').click();
+  for (const option of options) await getButton(page.getByRole('dialog'), option).click();
 }
 
 test.beforeEach(async ({ phone }) => {
@@ -20,15 +21,15 @@ test('every quick action leads somewhere without a vehicle', async ({ page, phon
 
   await choose(page, 'Traffic Stop');
   await expect(page.getByText('D4821937')).toBeVisible();
-  await button(page, 'Exit').click();
+  await getButton(page, 'Exit').click();
   await phone.approve();
 
   await choose(page, 'Log mileage');
   await expect(page.getByRole('heading', { name: 'New vehicle' })).toBeVisible();
-  await button(page, 'Back').click();
+  await getButton(page, 'Back').click();
 
   await choose(page, 'Report an accident');
-  await expect(button(page, 'Use my location')).toBeVisible();
+  await expect(getButton(page, 'Use my location')).toBeVisible();
   await expect(page.getByRole('dialog')).toHaveCount(0);
 });
 
@@ -39,7 +40,7 @@ test('quick actions ask for the vehicle only when there are several', async ({ p
   await saveForm(page);
   await choose(page);
   await expect(page.getByText('Last reading 52,000 mi')).toBeVisible();
-  await button(page, 'Close').click();
+  await getButton(page, 'Close').click();
 
   await addVehicle(page, { Plate: 'RNG-104' });
   await choose(page, 'Log mileage', 'RNG-104');
@@ -52,5 +53,5 @@ test('quick actions ask for the vehicle only when there are several', async ({ p
   await expect(chip(page, 'Insurance', 'Missing')).toHaveCount(1);
   await openVehicle(page, 'RNG-104');
   await expect(page.getByText('198,600 mi')).toBeVisible();
-  await expect(button(page, /^Insurance, Valid/)).toBeVisible();
+  await expect(getButton(page, /^Insurance, Valid/)).toBeVisible();
 });

@@ -1,8 +1,8 @@
 import { expect, test } from '@/test/support/e2e';
 
-import { field, goToStep, openReport } from './steps/accidents';
+import { goToStep, openReport } from './steps/accidents';
+import { getButton, getField, pressButtons } from './steps/controls';
 import { chip } from './steps/documents';
-import { button, press } from './steps/images';
 import { alertId, expectAlerts } from './steps/reminders';
 
 let insuranceAlert;
@@ -18,10 +18,10 @@ test('a tapped reminder opens its document only after unlocking', async ({ phone
     await phone.kill();
     await phone.tapNotification(insuranceAlert);
     await phone.refuse();
-    await expect(field(page, 'Policy number')).toBeHidden();
+    await expect(getField(page, 'Policy number')).toBeHidden();
     await phone.unlock();
-    await expect(field(page, 'Policy number')).toHaveValue('NM-204811');
-    await press(page, 'Back');
+    await expect(getField(page, 'Policy number')).toHaveValue('NM-204811');
+    await pressButtons(page, 'Back');
   });
 
   await test.step('when it arrives just before the app locks', async () => {
@@ -29,13 +29,13 @@ test('a tapped reminder opens its document only after unlocking', async ({ phone
     await phone.tapNotification(insuranceAlert);
     await phone.background(60);
     await phone.unlock();
-    await expect(field(page, 'Policy number')).toHaveValue('NM-204811');
+    await expect(getField(page, 'Policy number')).toHaveValue('NM-204811');
   });
 
   await test.step('once the document is deleted, it says so', async () => {
     await phone.background(21 * 24 * 3600);
     await phone.unlock();
-    await press(page, /^Continue/, 'Delete document', 'Delete');
+    await pressButtons(page, /^Continue/, 'Delete document', 'Delete');
     await expect(chip(page, 'Insurance', 'Missing')).toHaveCount(2);
     await phone.tapNotification(insuranceAlert);
     await expect(page.getByText('This is no longer in your vault.')).toBeVisible();
@@ -45,46 +45,46 @@ test('a tapped reminder opens its document only after unlocking', async ({ phone
 
 test('a tapped reminder keeps a half-filled form, and closes a sheet', async ({ phone, page }) => {
   await chip(page, 'Insurance', 'Missing').click();
-  await field(page, 'Policy number').fill('HALF-DONE');
+  await getField(page, 'Policy number').fill('HALF-DONE');
   await phone.tapNotification(insuranceAlert);
-  await expect(field(page, 'Policy number')).toHaveValue('NM-204811');
+  await expect(getField(page, 'Policy number')).toHaveValue('NM-204811');
   await phone.tapNotification(insuranceAlert);
-  await field(page, 'Insurer').click();
-  await press(page, 'Back');
-  await expect(field(page, 'Policy number')).toHaveValue('HALF-DONE');
+  await getField(page, 'Insurer').click();
+  await pressButtons(page, 'Back');
+  await expect(getField(page, 'Policy number')).toHaveValue('HALF-DONE');
 
-  await press(page, 'Save', 'Quick actions');
+  await pressButtons(page, 'Save', 'Quick actions');
   await phone.tapNotification(await alertId(phone, /A service/));
   await expect(page.getByRole('radio', { name: 'Schedule' })).toBeChecked();
-  await expect(button(page, /^Tire rotation/)).toBeVisible();
+  await expect(getButton(page, /^Tire rotation/)).toBeVisible();
 });
 
 test('a tapped reminder waits for the end of a traffic stop, and of the exchange card', async ({ phone, page }) => {
   async function tapThenLeave() {
-    await expect(button(page, 'Exit')).toBeVisible();
+    await expect(getButton(page, 'Exit')).toBeVisible();
     await phone.tapNotification(insuranceAlert);
-    await press(page, 'Exit');
+    await pressButtons(page, 'Exit');
     await phone.refuse();
-    await expect(field(page, 'Policy number')).toBeHidden();
-    await press(page, 'Exit');
+    await expect(getField(page, 'Policy number')).toBeHidden();
+    await pressButtons(page, 'Exit');
     await phone.approve();
-    await expect(field(page, 'Policy number')).toHaveValue('NM-204811');
-    await press(page, 'Back');
+    await expect(getField(page, 'Policy number')).toHaveValue('NM-204811');
+    await pressButtons(page, 'Back');
   }
 
-  await press(page, 'Traffic Stop', /^Commuter/);
+  await pressButtons(page, 'Traffic Stop', /^Commuter/);
   await expect(page.getByText('This is a digital copy.')).toBeVisible();
   await tapThenLeave();
 
   await openReport(page, 'Lakeside Market');
-  await press(page, /^Show my/);
+  await pressButtons(page, /^Show my/);
   await tapThenLeave();
 });
 
 test('a reminder to tell the insurer is neutral, and opens the report', async ({ phone, page }) => {
   await openReport(page, 'Lakeside Market');
   await goToStep(page, 'Review');
-  await press(page, 'Preview PDF', 'Share');
+  await pressButtons(page, 'Preview PDF', 'Share');
   await phone.answer('Cancel');
   await page.getByRole('switch', { name: 'Remind me to tell my insurer' }).click();
   await expectAlerts(phone).toContainEqual(expect.stringMatching(/ 09:00 Contact your insurer$/));

@@ -6,7 +6,7 @@ import { onVaultOnDisk } from '@/test/support/vaultOnDisk';
 import { vehicleRow } from '@/test/support/vaultRows';
 
 import { addDocument, chip, fillDocument } from './steps/documents';
-import { press } from './steps/images';
+import { pressButtons } from './steps/controls';
 import { openTab } from './steps/maintenance';
 import { alertId, expectAlerts } from './steps/reminders';
 import { settingRow } from './steps/settings';
@@ -55,7 +55,7 @@ test('acceptance 3: insurance that expires in 20 days shows as expiring and aler
       await expectAlerts(phone).toEqual(alerts);
     }
     await chip(page, 'Insurance', 'Expiring').click();
-    await press(page, 'Delete document', 'Delete');
+    await pressButtons(page, 'Delete document', 'Delete');
     await expectAlerts(phone).toEqual([]);
   });
 });
@@ -147,7 +147,7 @@ test('the first reminder asks for permission; denied, it still saves and a banne
   await openTab(page, 'Vault');
   await chip(page, 'Insurance', 'Valid').click();
   await expect(remindMe(page)).toBeChecked();
-  await press(page, 'Open settings');
+  await pressButtons(page, 'Open settings');
   await phone.answer('Allow everything');
   await expect(banner).toBeHidden();
   await phone.setClock('2027-05-02T09:01');

@@ -4,24 +4,15 @@ import path from 'node:path';
 import { expect, test } from '@/test/support/e2e';
 import { readPdf } from '@/test/support/readPdf';
 
-import {
-  addParty,
-  addPhotos,
-  captionPhoto,
-  fillIn,
-  goToStep,
-  listedReport,
-  openReport,
-  press,
-  startReport,
-} from './steps/accidents';
+import { addParty, addPhotos, captionPhoto, goToStep, listedReport, openReport, startReport } from './steps/accidents';
+import { fillFields, pressButtons } from './steps/controls';
 import { flip, leavePreview, pdfView, previewReport } from './steps/report';
 
 const pdfFiles = (phone) => phone.files().filter(({ bytes }) => bytes.includes('%PDF-1'));
 
 async function expectStatus(page, status) {
   await leavePreview(page);
-  await press(page, 'Close');
+  await pressButtons(page, 'Close');
   await expect(listedReport(page, status)).toBeVisible();
 }
 
@@ -29,11 +20,11 @@ test.beforeEach(async ({ page, phone }) => {
   await phone.open({ now: '2027-01-07T08:42', permissions: { notifications: 'undetermined' } });
   await phone.unlock();
   await startReport(page);
-  await fillIn(page, { Address: 'Mill Road' });
+  await fillFields(page, { Address: 'Mill Road' });
 });
 
 test('acceptance 7: captured coordinates are not in the PDF until they are switched on', async ({ page, phone }) => {
-  await press(page, 'Use my location');
+  await pressButtons(page, 'Use my location');
   await expect(page.getByText('37.80437')).toBeVisible();
   const pdf = await previewReport(phone);
   expect(pdf.text).toContain('Mill Road');
@@ -71,7 +62,7 @@ test('acceptance 9: sharing attaches the PDF to an unsent email and marks the re
   await expect(page.getByText(`${Math.ceil(pdf.size / 1000)} KB`)).toBeVisible();
   expect(handedOver()).toHaveLength(0);
 
-  await press(page, 'Share');
+  await pressButtons(page, 'Share');
   await phone.answer('Mail');
   await expect(phone.sheet.getByRole('definition')).toHaveText([
     '',
@@ -84,14 +75,14 @@ test('acceptance 9: sharing attaches the PDF to an unsent email and marks the re
   await expect(page.getByText('Marked as shared')).toBeVisible();
   await expect(page.locator('#root')).not.toContainText(/\bsent\b/i);
 
-  await press(page, 'Done');
+  await pressButtons(page, 'Done');
   await expect(listedReport(page, 'Shared')).toBeVisible();
   await expect.poll(() => pdfFiles(phone).map(({ name }) => name)).toEqual([handedOver()[0].name]);
 });
 
 test('after the share sheet, a reminder is offered and "shared" can be undone', async ({ page, phone }) => {
   await previewReport(phone);
-  await press(page, 'Share');
+  await pressButtons(page, 'Share');
   await phone.answer('Cancel');
   await flip(page, 'Remind me to tell my insurer');
   await phone.answer('Allow');
@@ -100,14 +91,14 @@ test('after the share sheet, a reminder is offered and "shared" can be undone', 
   await flip(page, 'Remind me to tell my insurer');
   await expect.poll(phone.notifications).toEqual([]);
 
-  await press(page, 'Undo');
+  await pressButtons(page, 'Undo');
   await expect(page.getByText('Marked as shared')).toBeHidden();
   await expectStatus(page, 'Ready');
 });
 
 test('a lock while the email is written removes the preview and still marks the report', async ({ page, phone }) => {
   await previewReport(phone);
-  await press(page, 'Share');
+  await pressButtons(page, 'Share');
   await phone.answer('Mail');
   await phone.moveClock(300);
   await phone.answer('Close');
@@ -121,18 +112,18 @@ test('a lock while the email is written removes the preview and still marks the 
 
 test('a failed print leaves a draft, and Retry prints typed markup literally', async ({ page, phone }) => {
   const markup = `<b>&"bold"</b> &amp; <!-- </style><img src=x>`;
-  await fillIn(page, { Address: markup });
+  await fillFields(page, { Address: markup });
   await phone.setPrintingFails(true);
   await goToStep(page, 'Review');
-  await press(page, 'Preview PDF');
+  await pressButtons(page, 'Preview PDF');
   await expect(page.getByText('The PDF couldn’t be made')).toBeVisible();
   await expectStatus(page, 'Draft');
 
   await openReport(page, 'Draft');
-  await press(page, 'Preview PDF');
+  await pressButtons(page, 'Preview PDF');
   await expect(page.getByText('The PDF couldn’t be made')).toBeVisible();
   await phone.setPrintingFails(false);
-  await press(page, 'Retry');
+  await pressButtons(page, 'Retry');
   await expect(pdfView(page)).toBeVisible();
   expect((await phone.lastPdf()).text).toContain(markup);
 });

@@ -3,7 +3,8 @@ import { writeFileSync } from 'node:fs';
 import { expect, test } from '@/test/support/e2e';
 import { EXIF_MARK, withExif } from '@/test/support/exif';
 
-import { addParty, captionPhoto, fillIn, goToStep, option, photoCount, startReport } from './steps/accidents';
+import { addParty, captionPhoto, goToStep, option, photoCount, startReport } from './steps/accidents';
+import { fillFields } from './steps/controls';
 import { flip, previewReport } from './steps/report';
 
 /** Painting 12 MP is slow, so each picture serves in all eight orientations. */
@@ -45,15 +46,19 @@ test.describe('in Britain', () => {
   }) => {
     await option(page, 'Is anyone hurt?', 'No').click();
     await option(page, 'My vehicle', 'Rental or borrowed').click();
-    await fillIn(page, { 'Make and model': 'Kia Soul', Plate: 'RN24 TAL', 'Rental company or owner': 'Fairway Hire' });
+    await fillFields(page, {
+      'Make and model': 'Kia Soul',
+      Plate: 'RN24 TAL',
+      'Rental company or owner': 'Fairway Hire',
+    });
     await goToStep(page, 'People');
     const driver = await addParty(page, 'Driver');
     await flip(page, 'Unknown, left the scene');
-    await fillIn(driver, { Plate: 'Ends in KX', Color: 'Red' });
+    await fillFields(driver, { Plate: 'Ends in KX', Color: 'Red' });
     await addParty(page, 'Witness');
     await goToStep(page, 'Notes');
     const account = `${'The red car clipped my mirror and drove on without slowing down. '.repeat(140)}${'W'.repeat(400)} The end.`;
-    await fillIn(page, { 'What happened': account, 'Report number': 'CAD 4471' });
+    await fillFields(page, { 'What happened': account, 'Report number': 'CAD 4471' });
 
     const pdf = await previewReport(phone);
     const [first] = pdf.pages;

@@ -1,7 +1,8 @@
 import { DRIVER, LICENSE } from '@/dev/sample/garage';
 import { expect, test } from '@/test/support/e2e';
 
-import { addParty, addPhotos, captionPhoto, fillIn, goToStep, option, press, startReport } from './steps/accidents';
+import { addParty, addPhotos, captionPhoto, goToStep, option, startReport } from './steps/accidents';
+import { fillFields, pressButtons } from './steps/controls';
 import { dragOnSketch } from './steps/diagrams';
 import { flip, leavePreview, previewReport } from './steps/report';
 
@@ -50,28 +51,28 @@ test('a rear-end crash with every field gives an adjuster the essentials on page
   await option(page, 'Is anyone hurt?', 'Yes').click();
   await phone.setTime('Time', '00:05');
   await option(page, 'My vehicle', 'Family wagon').click();
-  await press(page, 'Use my location');
-  await fillIn(page, SCENE);
+  await pressButtons(page, 'Use my location');
+  await fillFields(page, SCENE);
   await expect(page.getByText('37.80437')).toBeVisible();
 
   await goToStep(page, 'People');
   const driver = await addParty(page, 'Driver', OTHER_DRIVER);
-  await press(driver, 'More about this driver');
-  await fillIn(driver, OTHER_VEHICLE);
+  await pressButtons(driver, 'More about this driver');
+  await fillFields(driver, OTHER_VEHICLE);
   await addParty(page, 'Witness', WITNESS);
   const passenger = await addParty(page, 'Person', PASSENGER);
   await option(passenger, 'Where were they?', 'In my vehicle').click();
   await option(passenger, 'Were they hurt?', 'Yes').click();
-  await press(page, 'Other property damaged');
-  await fillIn(page, PROPERTY);
+  await pressButtons(page, 'Other property damaged');
+  await fillFields(page, PROPERTY);
 
   await goToStep(page, 'Photos');
   await addPhotos(phone, [await phone.makePhoto(), await phone.makePhoto({ orientation: 6 })]);
   await captionPhoto(page, 2, 'Cracked bumper');
 
   await goToStep(page, 'Notes');
-  await press(page, 'Later, from your insurer');
-  await fillIn(page, NOTES);
+  await pressButtons(page, 'Later, from your insurer');
+  await fillFields(page, NOTES);
   await option(page, 'Road conditions', 'Wet').click();
   await option(page, 'Police attended', 'Yes').click();
   await describeVehicle(page, 'Vehicle A', 'Drivable', ['Rear', 'Rear left', 'Hit from behind']);
@@ -82,7 +83,7 @@ test('a rear-end crash with every field gives an adjuster the essentials on page
   await option(page, 'Cars', 'Car B').click();
   await dragOnSketch(page, [92, 82], [134, 40], [180, 82]);
   await dragOnSketch(page, [134, 82], [186, 291]);
-  await press(page, 'Done');
+  await pressButtons(page, 'Done');
 
   const identity = [DRIVER.myAddress, LICENSE.number];
   expect(absentFrom((await previewReport(phone)).text, identity)).toEqual(identity);

@@ -1,42 +1,43 @@
 import { expect, test } from '@/test/support/e2e';
 
-import { button, field, fillFields, saveForm } from './steps/vehicles';
+import { fillFields, getButton, getField } from './steps/controls';
+import { saveForm } from './steps/vehicles';
 
 test('search finds and opens vehicles, documents, services and reports', async ({ page, phone }) => {
   await phone.open({ sample: true });
   await phone.unlock();
-  await button(page, 'Quick actions').click();
-  await button(page, 'Report an accident').click();
+  await getButton(page, 'Quick actions').click();
+  await getButton(page, 'Report an accident').click();
   await fillFields(page, { Address: 'Cañada Road' });
-  await button(page, 'Close').click();
-  await button(page, 'Search').click();
-  const search = field(page, 'Search');
+  await getButton(page, 'Close').click();
+  await getButton(page, 'Search').click();
+  const search = getField(page, 'Search');
 
   await search.pressSequentially('kt482');
-  await button(page, /^Family wagon/).click();
+  await getButton(page, /^Family wagon/).click();
   await expect(page.getByRole('heading', { name: 'Family wagon' })).toBeVisible();
-  await button(page, 'Back').click();
+  await getButton(page, 'Back').click();
 
   await search.fill('CIVIC insurance');
-  await button(page, /^Insurance · Commuter/).click();
-  await expect(field(page, 'Policy number')).toHaveValue('NM-318650');
+  await getButton(page, /^Insurance · Commuter/).click();
+  await expect(getField(page, 'Policy number')).toHaveValue('NM-318650');
   await fillFields(page, { 'Policy number': 'NM-999' });
   await saveForm(page);
-  await expect(button(page, /^Insurance/)).toContainText('NM-999');
+  await expect(getButton(page, /^Insurance/)).toContainText('NM-999');
 
   await search.fill('óil');
-  await expect(button(page, /^Oil change/)).toHaveCount(4);
-  await button(page, 'More services').click();
-  await expect(button(page, /^Oil change/)).toHaveCount(8);
+  await expect(getButton(page, /^Oil change/)).toHaveCount(4);
+  await getButton(page, 'More services').click();
+  await expect(getButton(page, /^Oil change/)).toHaveCount(8);
   await search.fill('driveway');
-  await expect(button(page, /^Oil change/)).toHaveCount(1);
-  await button(page, /^Oil change/).click();
-  await expect(field(page, 'Notes')).toHaveValue('Done in the driveway');
-  await button(page, 'Back').click();
+  await expect(getButton(page, /^Oil change/)).toHaveCount(1);
+  await getButton(page, /^Oil change/).click();
+  await expect(getField(page, 'Notes')).toHaveValue('Done in the driveway');
+  await getButton(page, 'Back').click();
 
   await search.fill('zeppelin');
   await expect(page.getByRole('heading', { name: 'Nothing found' })).toBeVisible();
   await search.fill('canada');
-  await button(page, /^Cañada Road/).click();
-  await expect(field(page, 'Address')).toHaveValue('Cañada Road');
+  await getButton(page, /^Cañada Road/).click();
+  await expect(getField(page, 'Address')).toHaveValue('Cañada Road');
 });

@@ -1,12 +1,12 @@
 import { expect, test } from '@/test/support/e2e';
 
-import { field, goToStep, startReport } from './steps/accidents';
+import { goToStep, startReport } from './steps/accidents';
+import { fillFields, getButton, getField, pressButtons } from './steps/controls';
 import { addDocument, chip } from './steps/documents';
-import { button, press } from './steps/images';
 import { openTab } from './steps/maintenance';
 import { alertId, expectAlerts } from './steps/reminders';
 import { chooseSetting, settingRow } from './steps/settings';
-import { addVehicle, fillFields, saveForm } from './steps/vehicles';
+import { addVehicle, saveForm } from './steps/vehicles';
 
 const heading = (page, name) => page.getByRole('heading', { name, exact: true });
 const radio = (page, name) => page.getByRole('radio', { name, exact: true });
@@ -26,13 +26,13 @@ test('the default lead and unit apply to new records only', async ({ phone, page
   for (const [opener, chosen] of [
     [chip(page, 'Insurance', 'Valid'), '30 days'],
     [chip(page, 'Registration', 'Missing'), '14 days'],
-    [button(page, 'Add vehicle'), 'Kilometers'],
+    [getButton(page, 'Add vehicle'), 'Kilometers'],
   ]) {
     await opener.click();
     await expect(radio(page, chosen)).toBeChecked();
-    await press(page, /^(Back|Close)$/);
+    await pressButtons(page, /^(Back|Close)$/);
   }
-  await press(page, /^KT-482/, 'Edit vehicle');
+  await pressButtons(page, /^KT-482/, 'Edit vehicle');
   await expect(radio(page, 'Miles')).toBeChecked();
 });
 
@@ -48,7 +48,7 @@ test('theme and language switch at once, reach the reminders, and outlast a kill
   await expectAlerts(phone).not.toContainEqual(expect.stringMatching(/expires|service/));
 
   await phone.kill();
-  await expect(button(page, 'Entsperren')).toBeVisible();
+  await expect(getButton(page, 'Entsperren')).toBeVisible();
   await phone.approve();
   await expect(heading(page, 'Tresor')).toHaveCSS('color', SKY);
   await openTab(page, 'Einstellungen');
@@ -86,26 +86,26 @@ test('my details survive a bad email, a full disk and a lock, and fill in a new 
   await openTab(page, 'Settings');
   await settingRow(page, 'My details').click();
   await fillFields(page, { Name: ' Deniz Örnek ', Phone: '555 0142', Email: 'deniz@', Address: '1 Sample Street' });
-  await press(page, 'Save');
+  await pressButtons(page, 'Save');
   await expect(page.getByRole('alert')).toContainText('name@example.com');
 
   await fillFields(page, { Email: 'deniz@example.com ' });
   await phone.fillStorage();
-  await press(page, 'Save');
+  await pressButtons(page, 'Save');
   await expect(page.getByRole('alert')).toContainText('storage is full');
   await phone.freeStorage();
   await phone.background(60);
   await phone.unlock();
-  await press(page, 'Continue, My details');
+  await pressButtons(page, 'Continue, My details');
   await saveForm(page);
   await openTab(page, 'Settings');
-  await expect(button(page, 'My details, Deniz Örnek')).toBeVisible();
+  await expect(getButton(page, 'My details, Deniz Örnek')).toBeVisible();
 
   await startReport(page);
   await goToStep(page, 'People');
-  await press(page, 'My details');
-  await expect(field(page, 'My name')).toHaveValue('Deniz Örnek');
-  await expect(field(page, 'My email')).toHaveValue('deniz@example.com');
+  await pressButtons(page, 'My details');
+  await expect(getField(page, 'My name')).toHaveValue('Deniz Örnek');
+  await expect(getField(page, 'My email')).toHaveValue('deniz@example.com');
 });
 
 test('deleting all data takes a typed word and the screen lock, and leaves nothing', async ({ phone, page }) => {
@@ -118,19 +118,19 @@ test('deleting all data takes a typed word and the screen lock, and leaves nothi
   await chooseSetting(page, 'Theme', 'Dark');
   const before = names();
 
-  await press(page, 'Delete all data');
+  await pressButtons(page, 'Delete all data');
   await fillFields(page, { 'Type DELETE to confirm': 'del' });
-  await expect(button(page, 'Delete everything')).toBeDisabled();
+  await expect(getButton(page, 'Delete everything')).toBeDisabled();
   await fillFields(page, { 'Type DELETE to confirm': 'delete' });
-  await press(page, 'Delete everything');
+  await pressButtons(page, 'Delete everything');
   await phone.refuse();
-  await press(page, 'Delete everything');
+  await pressButtons(page, 'Delete everything');
   await expect(phone.sheet).toContainText('delete all data');
   expect(names()).toEqual(before);
   expect(await phone.deliveredNotifications()).not.toEqual([]);
 
   await phone.approve();
-  await expect(button(page, 'Add your first vehicle')).toBeVisible();
+  await expect(getButton(page, 'Add your first vehicle')).toBeVisible();
   await expect(heading(page, 'Vault')).toHaveCSS('color', NAVY);
   await expectAlerts(phone).toEqual([]);
   await expect.poll(phone.deliveredNotifications).toEqual([]);
@@ -143,17 +143,17 @@ test('Settings turns on notifications, and leads to help and both disclaimers', 
   await phone.open({ permissions: { notifications: 'undetermined' } });
   await phone.unlock();
   await openTab(page, 'Settings');
-  await press(page, 'Notifications, Not turned on yet');
+  await pressButtons(page, 'Notifications, Not turned on yet');
   await phone.answer('Allow');
-  await press(page, 'Notifications, Allowed');
+  await pressButtons(page, 'Notifications, Allowed');
   await expect(phone.sheet).toContainText('App settings');
   await phone.answer('Close');
 
-  await press(page, 'About Glovekeep');
+  await pressButtons(page, 'About Glovekeep');
   for (const text of [/^Version \d+\.\d+/, 'may not satisfy authorities', 'does not file an insurance claim']) {
     await expect(page.getByText(text)).toBeVisible();
   }
-  await press(page, 'Back', 'Help');
+  await pressButtons(page, 'Back', 'Help');
   await expect(page.getByRole('heading')).toHaveText([
     'Help',
     'After a crash',

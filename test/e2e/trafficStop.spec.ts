@@ -4,8 +4,9 @@ import path from 'node:path';
 import { expect, test } from '@/test/support/e2e';
 
 import { addDocument, chip } from './steps/documents';
-import { addImages, button, pixelsOf, press, slideFingers } from './steps/images';
-import { addVehicle, fillFields, saveForm } from './steps/vehicles';
+import { fillFields, getButton, pressButtons } from './steps/controls';
+import { addImages, pixelsOf, slideFingers } from './steps/images';
+import { addVehicle, saveForm } from './steps/vehicles';
 
 const picture = (page, name) => page.getByRole('img', { name, exact: true });
 const card = (page, name) => page.getByRole('radio', { name, exact: true });
@@ -22,7 +23,7 @@ test('acceptance 4: a stop shows both sides of the license, offers no editing, a
   await addImages(phone, 'Add back');
   await saveForm(page);
 
-  await press(page, 'Traffic Stop');
+  await pressButtons(page, 'Traffic Stop');
   for (const side of ['License: Front', 'License: Back']) {
     await expect(picture(page, side)).toBeInViewport({ ratio: 0.99 });
     expect(await pixelsOf(picture(page, side))).toMatchObject({ red: 'topLeft' });
@@ -37,10 +38,10 @@ test('acceptance 4: a stop shows both sides of the license, offers no editing, a
   await expect(page.getByRole('textbox').or(page.getByRole('tab'))).toHaveCount(0);
   expect(await phone.isKeptAwake()).toBe(true);
 
-  await press(page, 'Exit');
+  await pressButtons(page, 'Exit');
   await phone.refuse();
   await expect(picture(page, 'License: Front')).toBeVisible();
-  await press(page, 'Exit');
+  await pressButtons(page, 'Exit');
   await phone.approve();
   await expect(page.getByRole('tab', { name: 'Vault' })).toBeVisible();
   await expect.poll(() => phone.isKeptAwake()).toBe(false);
@@ -52,7 +53,7 @@ test('a stop keeps to the chosen vehicle, swipes between its cards, and resumes 
 }) => {
   await phone.open({ sample: true });
   await phone.unlock();
-  await press(page, 'Traffic Stop', 'Close', 'Traffic Stop', /^Commuter/);
+  await pressButtons(page, 'Traffic Stop', 'Close', 'Traffic Stop', /^Commuter/);
   await expect(page.getByText('D4821937')).toBeInViewport();
   await expect(page.getByRole('button', { name: /Family wagon|Old truck/ })).toHaveCount(0);
   // The last card is drawn before any swipe.
@@ -70,31 +71,31 @@ test('a stop keeps to the chosen vehicle, swipes between its cards, and resumes 
   await expect(card(page, 'Insurance')).toBeChecked();
   await expect(page.getByText('NM-318650')).toBeInViewport({ ratio: 0.99 });
 
-  await press(page, /^Zoom: Insurance/);
+  await pressButtons(page, /^Zoom: Insurance/);
   await phone.background(60);
   await expect(page.locator('img[src^="data:"]')).toHaveCount(0);
   expect(await phone.isKeptAwake()).toBe(false);
   await phone.unlock();
-  await press(page, /^Continue/);
+  await pressButtons(page, /^Continue/);
   await expect(page.getByRole('heading', { name: 'Commuter' })).toBeVisible();
-  await press(page, 'Exit');
+  await pressButtons(page, 'Exit');
   await phone.approve();
-  await expect(button(page, 'Traffic Stop')).toBeVisible();
+  await expect(getButton(page, 'Traffic Stop')).toBeVisible();
 });
 
 test('a picture zooms and pans by tap, pinch and drag, and by buttons alone', async ({ page, phone }) => {
   await phone.open({ sample: true });
   await phone.unlock();
-  await press(page, 'Traffic Stop', /^Family wagon/, 'Zoom: License: Front');
+  await pressButtons(page, 'Traffic Stop', /^Family wagon/, 'Zoom: License: Front');
   const shown = (measure) =>
     expect.poll(async () => Math.round((await page.getByRole('dialog').getByRole('img').boundingBox())[measure]));
   await shown('width').toBe(390);
 
-  await press(page, 'Zoom in');
+  await pressButtons(page, 'Zoom in');
   await shown('x').toBe(-195);
-  await press(page, 'Move right', 'Move right');
+  await pressButtons(page, 'Move right', 'Move right');
   await shown('x').toBe(-390);
-  await press(page, 'Zoom out');
+  await pressButtons(page, 'Zoom out');
   await shown('width').toBe(390);
 
   await page.mouse.click(195, 420);
@@ -104,13 +105,13 @@ test('a picture zooms and pans by tap, pinch and drag, and by buttons alone', as
   await slideFingers(page, [170, 300, 70, 300], [220, 300, 320, 300]);
   await shown('width').toBeGreaterThan(1500);
 
-  await press(page, 'Turn');
+  await pressButtons(page, 'Turn');
   await shown('width').toBe(390);
   await shown('height').toBeGreaterThan(560);
-  await press(page, 'Next image');
+  await pressButtons(page, 'Next image');
   await expect(page.getByRole('heading', { name: 'License: Back' })).toBeVisible();
-  await press(page, 'Close');
-  await expect(button(page, 'Exit')).toBeVisible();
+  await pressButtons(page, 'Close');
+  await expect(getButton(page, 'Exit')).toBeVisible();
 });
 
 test('an empty stop says so, the pinning tip stays outside it, and one damaged image leaves the rest', async ({
@@ -121,9 +122,9 @@ test('an empty stop says so, the pinning tip stays outside it, and one damaged i
   await phone.open();
   await phone.unlock();
   await addVehicle(page);
-  await press(page, 'Traffic Stop');
+  await pressButtons(page, 'Traffic Stop');
   await expect(page.getByText('No documents added')).toBeVisible();
-  await press(page, 'Exit');
+  await pressButtons(page, 'Exit');
   await phone.approve();
 
   await chip(page, 'License', 'Missing').click();
@@ -138,17 +139,17 @@ test('an empty stop says so, the pinning tip stays outside it, and one damaged i
   await phone.kill();
   await phone.unlock();
 
-  await press(page, 'Traffic Stop');
+  await pressButtons(page, 'Traffic Stop');
   await expect(page.getByText('This image is damaged')).toBeVisible();
   await expect(picture(page, 'License: Back')).toBeVisible();
   await expect(page.getByText('W5550172')).toBeInViewport();
   await expect(tip).toBeHidden();
   await card(page, 'Insurance').click();
   await expect(page.getByText('NM-1')).toBeInViewport();
-  await press(page, 'Exit');
+  await pressButtons(page, 'Exit');
   await phone.approve();
 
-  await press(page, 'Got it');
+  await pressButtons(page, 'Got it');
   await expect(tip).toBeHidden();
   await phone.kill();
   await phone.unlock();
@@ -161,13 +162,13 @@ test('a notification tapped during a stop opens nothing until the driver has lef
   await phone.unlock();
   await expect.poll(() => phone.notifications()).not.toEqual([]);
   const [reminder] = await phone.notifications();
-  await press(page, 'Traffic Stop', /^Commuter/);
-  await expect(button(page, 'Exit')).toBeVisible();
+  await pressButtons(page, 'Traffic Stop', /^Commuter/);
+  await expect(getButton(page, 'Exit')).toBeVisible();
 
   await phone.tapNotification(reminder.id);
   await card(page, 'Insurance').click();
   await expect(page.getByRole('textbox')).toHaveCount(0);
-  await press(page, 'Exit');
+  await pressButtons(page, 'Exit');
   await phone.approve();
   await expect(page.getByRole('textbox', { name: 'Policy number' })).toHaveValue('NM-204811');
 });

@@ -1,6 +1,6 @@
 import { FUELIO, OPEN_SHEET } from '../features/transfer/files';
 import { expect, test } from '../support/e2e';
-import { press } from './steps/images';
+import { pressButtons } from './steps/controls';
 import { addEntry, choose, openTab, startMaintenance } from './steps/maintenance';
 import { csvFile } from './steps/transfer';
 
@@ -15,7 +15,7 @@ test('a spreadsheet is previewed, asked about, kept across a lock and imported o
   }
 
   await startMaintenance(phone);
-  await press(page, 'Import history');
+  await pressButtons(page, 'Import history');
   await phone.chooseFiles('Choose a file', csvFile(Buffer.from('Datum;Arbeit\n14.03.2025;Ölwechsel', 'latin1')));
   await expect(page.getByRole('alert')).toContainText('save it as CSV UTF-8');
 
@@ -34,10 +34,10 @@ test('a spreadsheet is previewed, asked about, kept across a lock and imported o
   await expect(page.getByText(/^Read as: Kilometers.*EUR$/)).toBeVisible();
   await importBoth.click();
   await expect(page.getByRole('heading', { name: '2 entries imported' })).toBeVisible();
-  await press(page, 'View history');
+  await pressButtons(page, 'View history');
   await expect(page.getByRole('button', { name: 'Brakes, May 6, 2025, 29,764 mi, €1,240.00' })).toHaveCount(1);
 
-  await press(page, 'More options', 'Import history');
+  await pressButtons(page, 'More options', 'Import history');
   await phone.chooseFiles('Choose a file', csvFile(OPEN_SHEET));
   await answerQuestions();
   await expect(page.getByText('Nothing new.')).toBeVisible();
@@ -57,11 +57,11 @@ test('an export keeps a formula as text, and brings every vehicle to a new phone
     Cost: '84.50',
     Notes: '=1+1',
   });
-  await press(page, 'More options', 'Import history');
+  await pressButtons(page, 'More options', 'Import history');
   await phone.chooseFiles('Choose a file', csvFile(FUELIO));
   await page.getByRole('button', { name: /^Choose a vehicle/ }).click();
   await choose(page, 'A new vehicle');
-  await press(page, 'Import 4 entries', 'View history', 'More options', 'Export as CSV');
+  await pressButtons(page, 'Import 4 entries', 'View history', 'More options', 'Export as CSV');
   expect(String((await phone.saveFile()).buffer).match(/^(Red van|Wagon),/gm)).toEqual(Array(4).fill('Red van,'));
 
   await openTab(page, 'Settings');
@@ -73,9 +73,9 @@ test('an export keeps a formula as text, and brings every vehicle to a new phone
   await otherPhone.open({ now: '2026-07-01T10:00' });
   await otherPhone.unlock();
   await openTab(otherPhone.page, 'Maintenance');
-  await press(otherPhone.page, 'Import history');
+  await pressButtons(otherPhone.page, 'Import history');
   await otherPhone.chooseFiles('Choose a file', file);
-  await press(otherPhone.page, 'Import 5 entries', 'View history');
+  await pressButtons(otherPhone.page, 'Import 5 entries', 'View history');
   await openTab(otherPhone.page, 'Settings');
   await otherPhone.page.getByRole('button', { name: /^Export as CSV/ }).click();
   expect(String((await otherPhone.saveFile()).buffer)).toBe(String(file.buffer));

@@ -1,7 +1,8 @@
 import { expect, test } from '@/test/support/e2e';
 
 import { addDocument, chip } from './steps/documents';
-import { addVehicle, button, deleteVehicle, field, fillFields, openVehicle, saveForm } from './steps/vehicles';
+import { fillFields, getButton, getField } from './steps/controls';
+import { addVehicle, deleteVehicle, openVehicle, saveForm } from './steps/vehicles';
 
 test('acceptance 2: a new vehicle’s card shows three missing chips, and each paper is one tap away', async ({
   page,
@@ -9,11 +10,11 @@ test('acceptance 2: a new vehicle’s card shows three missing chips, and each p
 }) => {
   await phone.open();
   await phone.unlock();
-  await button(page, 'Add your first vehicle').click();
+  await getButton(page, 'Add your first vehicle').click();
   await page.getByLabel('Plate').fill('KT-482');
   await page.getByRole('button', { name: 'Save' }).dblclick();
 
-  await expect(button(page, 'KT-482')).toBeVisible();
+  await expect(getButton(page, 'KT-482')).toBeVisible();
   await expect(page.getByText(/missing/i)).toHaveCount(3);
   for (const [paper, step] of [
     ['License', 'Add your license'],
@@ -23,12 +24,12 @@ test('acceptance 2: a new vehicle’s card shows three missing chips, and each p
     await expect(chip(page, paper, 'Missing')).toBeVisible();
     await page.getByRole('button', { name: step }).click();
     await expect(page.getByRole('heading', { name: paper })).toBeVisible();
-    await button(page, 'Back').click();
+    await getButton(page, 'Back').click();
   }
 
   await phone.kill();
   await phone.unlock();
-  await expect(button(page, 'KT-482')).toHaveCount(1);
+  await expect(getButton(page, 'KT-482')).toHaveCount(1);
 });
 
 test('the vehicle form keeps what was typed through bad input, Back, a lock and full storage', async ({
@@ -37,38 +38,38 @@ test('the vehicle form keeps what was typed through bad input, Back, a lock and 
 }) => {
   await phone.open({ now: '2027-03-01T10:00' });
   await phone.unlock();
-  await button(page, 'Add your first vehicle').click();
+  await getButton(page, 'Add your first vehicle').click();
   await fillFields(page, { Make: 'Subaru', Model: 'Outback', Year: '2029' });
-  await button(page, 'Save').click();
+  await getButton(page, 'Save').click();
   await expect(page.getByRole('alert')).toContainText(['Enter the plate.', 'Enter a year from 1900 to 2028.']);
   await fillFields(page, { Plate: ' kt-482', Year: '2028' });
   await expect(page.getByRole('alert')).toHaveCount(0);
 
-  await button(page, 'Back').click();
-  await button(page, 'Keep editing').click();
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Keep editing').click();
   await phone.background(60);
   await phone.unlock();
-  await button(page, /^Continue/).click();
+  await getButton(page, /^Continue/).click();
 
-  await expect(field(page, 'Make')).toHaveValue('Subaru');
+  await expect(getField(page, 'Make')).toHaveValue('Subaru');
   await phone.fillStorage();
-  await button(page, 'Save').click();
+  await getButton(page, 'Save').click();
   await expect(page.getByRole('alert')).toContainText('storage is full');
   await phone.freeStorage();
   await saveForm(page);
 
   await openVehicle(page, 'Subaru Outback, 2028 · KT-482');
-  await button(page, 'Edit vehicle').click();
+  await getButton(page, 'Edit vehicle').click();
   await fillFields(page, { Nickname: 'Never saved' });
-  await button(page, 'Back').click();
-  await button(page, 'Discard').click();
-  await button(page, 'Edit vehicle').click();
-  await expect(field(page, 'Nickname')).toHaveValue('');
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Discard').click();
+  await getButton(page, 'Edit vehicle').click();
+  await expect(getField(page, 'Nickname')).toHaveValue('');
   await fillFields(page, { Nickname: 'Wagon' });
   await saveForm(page);
   await expect(page.getByRole('heading', { name: 'Wagon' })).toBeVisible();
-  await button(page, 'Edit vehicle').click();
-  await expect(field(page, 'Nickname')).toHaveValue('Wagon');
+  await getButton(page, 'Edit vehicle').click();
+  await expect(getField(page, 'Nickname')).toHaveValue('Wagon');
 });
 
 test('one license serves every vehicle and outlasts them all', async ({ page, phone }) => {
@@ -81,9 +82,9 @@ test('one license serves every vehicle and outlasts them all', async ({ page, ph
 
   await deleteVehicle(page, 'KT-482');
   await deleteVehicle(page, 'RNG-104');
-  await expect(button(page, 'Add your first vehicle')).toBeVisible();
-  await button(page, /^License, Valid/).click();
-  await expect(field(page, 'License number')).toHaveValue('D4821937');
+  await expect(getButton(page, 'Add your first vehicle')).toBeVisible();
+  await getButton(page, /^License, Valid/).click();
+  await expect(getField(page, 'License number')).toHaveValue('D4821937');
 });
 
 test('changing the unit of a vehicle with history asks whether to convert or relabel', async ({ page, phone }) => {
@@ -92,18 +93,18 @@ test('changing the unit of a vehicle with history asks whether to convert or rel
   await openVehicle(page, 'Family wagon');
   await expect(page.getByText('52,000 mi', { exact: true })).toBeVisible();
 
-  await button(page, 'Edit vehicle').click();
+  await getButton(page, 'Edit vehicle').click();
   await page.getByRole('radio', { name: 'Kilometers' }).click();
-  await button(page, 'Save').click();
-  await button(page, 'Close').click();
-  await button(page, 'Save').click();
-  await button(page, 'Convert').click();
+  await getButton(page, 'Save').click();
+  await getButton(page, 'Close').click();
+  await getButton(page, 'Save').click();
+  await getButton(page, 'Convert').click();
   await expect(page.getByText('83,686 km', { exact: true })).toBeVisible();
 
-  await button(page, 'Edit vehicle').click();
+  await getButton(page, 'Edit vehicle').click();
   await page.getByRole('radio', { name: 'Miles' }).click();
-  await button(page, 'Save').click();
-  await button(page, 'Only relabel').click();
+  await getButton(page, 'Save').click();
+  await getButton(page, 'Only relabel').click();
   await expect(page.getByText('83,686 mi', { exact: true })).toBeVisible();
 });
 
@@ -120,22 +121,22 @@ test('an archived vehicle is out of the list, reminders and Traffic Stop until i
   await expect.poll(reminders).toBe(2);
 
   await openVehicle(page, 'SOLD-1');
-  await button(page, /^Archive vehicle/).click();
-  await button(page, 'Archive').click();
-  await expect(button(page, '1 archived vehicle')).toBeVisible();
-  await expect(button(page, /SOLD-1/)).toHaveCount(0);
+  await getButton(page, /^Archive vehicle/).click();
+  await getButton(page, 'Archive').click();
+  await expect(getButton(page, '1 archived vehicle')).toBeVisible();
+  await expect(getButton(page, /SOLD-1/)).toHaveCount(0);
   await expect.poll(reminders).toBe(0);
 
-  await button(page, 'Traffic Stop').click();
+  await getButton(page, 'Traffic Stop').click();
   await expect(page.getByText('No documents added')).toBeVisible();
-  await button(page, 'Exit').click();
+  await getButton(page, 'Exit').click();
   await phone.approve();
 
-  await button(page, '1 archived vehicle').click();
+  await getButton(page, '1 archived vehicle').click();
   await openVehicle(page, 'SOLD-1');
-  await expect(button(page, 'Insurance, Expiring, 20 days left')).toBeVisible();
-  await button(page, 'Bring back').click();
+  await expect(getButton(page, 'Insurance, Expiring, 20 days left')).toBeVisible();
+  await getButton(page, 'Bring back').click();
   await expect.poll(reminders).toBe(2);
-  await button(page, 'Back').click();
-  await expect(button(page, /^Insurance expires in 20 days, SOLD-1/)).toBeVisible();
+  await getButton(page, 'Back').click();
+  await expect(getButton(page, /^Insurance expires in 20 days, SOLD-1/)).toBeVisible();
 });

@@ -4,11 +4,12 @@ import { holdsAny, leakingFiles, MARK } from '../faults/leaks';
 import { JPEG_SIGNATURE, PNG_SIGNATURE } from '../support/testImage';
 import { addParty, addPhotos, captionPhoto, goToStep, startReport, untilSaved } from './steps/accidents';
 import { chip, fillDocument } from './steps/documents';
-import { addImages, button, choosePdf, press } from './steps/images';
+import { fillFields, getButton, pressButtons } from './steps/controls';
+import { addImages, choosePdf } from './steps/images';
 import { addEntry, fillEntry, openTab } from './steps/maintenance';
 import { scanLicense } from './steps/scanning';
 import { csvFile } from './steps/transfer';
-import { addVehicle, fillFields, saveForm } from './steps/vehicles';
+import { addVehicle, saveForm } from './steps/vehicles';
 
 const PASSPHRASE = 'a private passphrase';
 const SECRETS = [
@@ -26,24 +27,24 @@ async function keepPapers(phone) {
   await addVehicle(page, { Nickname: MARK, Plate: 'KT-482' });
   await chip(page, 'License', 'Missing').click();
   await scanLicense(phone);
-  await press(page, 'Add front', 'Camera');
+  await pressButtons(page, 'Add front', 'Camera');
   await phone.answer('Take picture');
   await addImages(phone, 'Add back', await phone.makePhoto({ format: 'png' }));
   await saveForm(page);
 
   await chip(page, 'Insurance', 'Missing').click();
   await choosePdf(phone);
-  await press(page, 'Use this PDF');
+  await pressButtons(page, 'Use this PDF');
   await fillDocument(page, phone, { 'Policy number': MARK, Insurer: MARK, Expires: '2026-12-01' });
   await page.getByRole('switch', { name: 'Remind me' }).check();
   await saveForm(page);
 
-  await press(page, 'Traffic Stop', 'Exit');
+  await pressButtons(page, 'Traffic Stop', 'Exit');
   await phone.approve();
-  await press(page, 'Search');
+  await pressButtons(page, 'Search');
   await page.getByRole('textbox').fill(MARK);
-  await expect(button(page, /^Insurance/)).toBeVisible();
-  await press(page, 'Back');
+  await expect(getButton(page, /^Insurance/)).toBeVisible();
+  await pressButtons(page, 'Back');
 }
 
 async function keepHistory(phone) {
@@ -53,19 +54,19 @@ async function keepHistory(phone) {
   await addImages(phone, 'Add image');
   await saveForm(page);
   await addEntry(phone, 'Mileage reading', { Odometer: '52000' });
-  await press(page, 'More options', 'Import history');
+  await pressButtons(page, 'More options', 'Import history');
   await phone.chooseFiles('Choose a file', csvFile(`Date,Odometer (mi),Service\n2025-03-14,40000,${MARK}`));
-  await press(page, 'Import 1 entry', 'View history', 'More options', 'Export as CSV');
+  await pressButtons(page, 'Import 1 entry', 'View history', 'More options', 'Export as CSV');
   await phone.answer('Cancel');
-  await press(page, 'More options', 'Service history PDF', 'Preview PDF');
-  await expect(button(page, 'Share')).toBeEnabled({ timeout: 45_000 });
-  await press(page, 'Back', 'Back');
+  await pressButtons(page, 'More options', 'Service history PDF', 'Preview PDF');
+  await expect(getButton(page, 'Share')).toBeEnabled({ timeout: 45_000 });
+  await pressButtons(page, 'Back', 'Back');
 }
 
 async function reportAccident(phone) {
   const { page } = phone;
   await startReport(page);
-  await press(page, 'Use my location');
+  await pressButtons(page, 'Use my location');
   await fillFields(page, { Address: MARK });
   await goToStep(page, 'People');
   await addParty(page, 'Witness', { Name: MARK });
@@ -74,22 +75,22 @@ async function reportAccident(phone) {
   await captionPhoto(page, 1, MARK);
   await goToStep(page, 'Review');
   await untilSaved(page);
-  await press(page, 'Preview PDF', 'Share');
+  await pressButtons(page, 'Preview PDF', 'Share');
   await phone.saveFile();
 }
 
 async function backUpAndRestore(phone) {
   const { page } = phone;
   await openTab(page, 'Settings');
-  await press(page, /^Back up now/);
+  await pressButtons(page, /^Back up now/);
   await phone.approve();
   for (const label of ['Passphrase', 'Type it again']) await page.getByLabel(label, { exact: true }).fill(PASSPHRASE);
-  await press(page, 'Create backup', /^Save to a folder/);
+  await pressButtons(page, 'Create backup', /^Save to a folder/);
   const file = await phone.saveFile('Downloads');
-  await press(page, 'Done', /^Restore a backup/);
+  await pressButtons(page, 'Done', /^Restore a backup/);
   await phone.chooseFiles('Choose file', file);
   await page.getByLabel('Passphrase', { exact: true }).fill(PASSPHRASE);
-  await press(page, 'Open backup', 'Restore this backup', 'Replace vault');
+  await pressButtons(page, 'Open backup', 'Restore this backup', 'Replace vault');
   await phone.approve();
   await expect(page.getByText('Your vault is back')).toBeVisible();
 }

@@ -3,15 +3,9 @@ import { expect, type Locator, type Page } from '@playwright/test';
 import type { BrowserPhone } from '@/test/support/e2e';
 import type { ChosenFile } from '@/test/support/photos';
 
+import { fillFields, getField, pressButtons } from './controls';
+
 type Within = Page | Locator;
-
-export const press = (within: Within, name: string) => within.getByRole('button', { name, exact: true }).click();
-
-export const field = (within: Within, name: string) => within.getByRole('textbox', { name, exact: true });
-
-export async function fillIn(within: Within, fields: Record<string, string>) {
-  for (const [name, value] of Object.entries(fields)) await field(within, name).fill(value);
-}
 
 export const option = (within: Within, question: string, name: string) =>
   within.getByRole('radiogroup', { name: question }).getByRole('radio', { name, exact: true });
@@ -23,8 +17,8 @@ export const untilSaved = (page: Page) => expect(saveState(page, 'Saved')).toBeV
 /** From any tab to the Scene step of a new report. */
 export async function startReport(page: Page) {
   await page.getByRole('tab', { name: 'Accidents' }).click();
-  await press(page, 'New report');
-  await expect(field(page, 'Address')).toBeVisible();
+  await pressButtons(page, 'New report');
+  await expect(getField(page, 'Address')).toBeVisible();
 }
 
 export const listedReport = (page: Page, text: string) => page.getByRole('button', { name: text });
@@ -44,9 +38,9 @@ export async function goToStep(page: Page, name: 'Scene' | 'People' | 'Photos' |
 /** On People. Gives the new card. A `Person` needs "Passengers and injured people" unfolded. */
 export async function addParty(page: Page, kind: 'Driver' | 'Witness' | 'Person', fields: Record<string, string> = {}) {
   const number = (await page.getByRole('group', { name: new RegExp(`^${kind} \\d`) }).count()) + 1;
-  await press(page, `Add ${kind.toLowerCase()}`);
+  await pressButtons(page, `Add ${kind.toLowerCase()}`);
   const card = page.getByRole('group', { name: `${kind} ${number}`, exact: true });
-  await fillIn(card, fields);
+  await fillFields(card, fields);
   return card;
 }
 
@@ -63,7 +57,7 @@ export const photoCard = (page: Page, number: number) =>
 
 export async function captionPhoto(page: Page, number: number, caption: string) {
   await photoCard(page, number).click();
-  await field(page, 'Caption').fill(caption);
-  await press(page, 'Done');
+  await getField(page, 'Caption').fill(caption);
+  await pressButtons(page, 'Done');
   await expect(photoCard(page, number)).toContainText(caption);
 }

@@ -2,7 +2,8 @@ import type { Page } from '@playwright/test';
 
 import type { BrowserPhone } from '@/test/support/e2e';
 
-import { fillFields, saveForm } from './vehicles';
+import { fillFields } from './controls';
+import { saveForm } from './vehicles';
 
 const DATE_FIELDS = ['Issued', 'Starts', 'Expires'];
 

@@ -2,23 +2,19 @@ import { expect, type Locator, type Page } from '@playwright/test';
 
 import type { BrowserPhone } from '@/test/support/e2e';
 
-export const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
-
-export async function press(page: Page, ...names: (string | RegExp)[]) {
-  for (const name of names) await button(page, name).click();
-}
+import { pressButtons } from './controls';
 
 /** Fills a slot, such as "Add front", from the gallery and waits until the pictures are in the form. */
 export async function addImages(phone: BrowserPhone, slot: string, files?) {
   const chosen = files ?? (await phone.makePhoto());
-  await press(phone.page, slot);
+  await pressButtons(phone.page, slot);
   await phone.chooseFiles('Gallery', chosen);
   await expect(phone.page.getByRole('dialog')).toBeHidden({ timeout: 45_000 });
 }
 
 /** Ends on the PDF's confirmation, or on a refusal. */
 export async function choosePdf(phone: BrowserPhone, file = pdfCard()) {
-  await press(phone.page, 'Add image');
+  await pressButtons(phone.page, 'Add image');
   await phone.chooseFiles('PDF file', file);
 }
 

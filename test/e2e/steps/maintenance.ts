@@ -2,8 +2,8 @@ import type { Page } from '@playwright/test';
 
 import type { BrowserPhone } from '@/test/support/e2e';
 
-import { press } from './images';
-import { addVehicle, fillFields, saveForm } from './vehicles';
+import { fillFields, pressButtons } from './controls';
+import { addVehicle, saveForm } from './vehicles';
 
 type Entry = 'Service entry' | 'Mileage reading' | 'Fill-up' | 'Service schedule';
 
@@ -21,7 +21,7 @@ export async function startMaintenance(phone: BrowserPhone, vehicle = { Nickname
 
 /** From the Maintenance tab: opens a form and fills it by label. `Date` is YYYY-MM-DD. */
 export async function fillEntry(phone: BrowserPhone, entry: Entry, { Date: day, ...fields }: Record<string, string>) {
-  await press(phone.page, 'Add entry', entry);
+  await pressButtons(phone.page, 'Add entry', entry);
   await fillFields(phone.page, fields);
   if (day) await phone.setDate('Date', day);
 }
