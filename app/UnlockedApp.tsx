@@ -1,6 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
@@ -11,6 +11,7 @@ import { BackupHost } from '@/src/features/backup/presentation/components/Backup
 import { BrandPage } from '@/src/features/lock/presentation/components/BrandPage';
 import { PrivacyCover } from '@/src/features/lock/presentation/components/PrivacyCover';
 import { VaultTroubleScreen } from '@/src/features/lock/presentation/screens/VaultTroubleScreen';
+import { useGarageQuery } from '@/src/features/vehicles/application/vehiclesApi';
 import { AppThemeProvider } from '@/src/infrastructure/theme/AppThemeProvider';
 import { useTheme } from '@/src/infrastructure/theme/useTheme';
 import { useSessionState } from '@/src/infrastructure/vault/ServicesContext';
@@ -32,20 +33,33 @@ export function UnlockedApp() {
         <PrivacyCover>
           <ErrorBoundary>
             <OverlayHost>
-              {session.status === 'open' && <RootNavigator key={session.vault.id} />}
+              {session.status === 'open' && <OpenVault key={session.vault.id} />}
               {session.status === 'trouble' && <VaultTroubleScreen trouble={session.trouble} />}
-              {session.status === 'closed' && (
-                <AppThemeProvider scheme="dark">
-                  <BrandPage>
-                    <Spinner />
-                  </BrandPage>
-                </AppThemeProvider>
-              )}
+              {session.status === 'closed' && <LoadingPage />}
               <BackupHost />
             </OverlayHost>
           </ErrorBoundary>
         </PrivacyCover>
       </KeyboardProvider>
     </GestureHandlerRootView>
+  );
+}
+
+/** Keeps the garage query subscribed, and mounts the navigator once the Vault tab can render its rows. */
+function OpenVault() {
+  const { isLoading } = useGarageQuery();
+  // isLoading turns true again when a failed query is retried, which must not unmount the navigator.
+  const [hasSettled, setHasSettled] = useState(false);
+  if (!isLoading && !hasSettled) setHasSettled(true);
+  return hasSettled ? <RootNavigator /> : <LoadingPage />;
+}
+
+function LoadingPage() {
+  return (
+    <AppThemeProvider scheme="dark">
+      <BrandPage>
+        <Spinner />
+      </BrandPage>
+    </AppThemeProvider>
   );
 }

@@ -3,8 +3,10 @@ import { Provider } from 'react-redux';
 
 import { useDevice } from '@/src/infrastructure/device/DeviceContext';
 import { RouteMemoryContext } from '@/src/infrastructure/navigation/useRouteMemory';
+import { scheduleIdleTasks } from '@/src/infrastructure/scheduling/scheduleIdleTasks';
 import { ServicesContext } from '@/src/infrastructure/vault/ServicesContext';
 
+import { VAULT_MODULES } from './preload/vaultModules';
 import { createRuntime } from './runtime';
 import { UnlockedApp } from './UnlockedApp';
 
@@ -12,6 +14,9 @@ import { UnlockedApp } from './UnlockedApp';
 export function VaultRoot({ unlocked }: { unlocked: boolean }) {
   const device = useDevice();
   const [{ services, store, memory }] = useState(() => createRuntime(device));
+
+  // Runs while the authentication prompt is open.
+  useEffect(() => scheduleIdleTasks(VAULT_MODULES), []);
 
   useEffect(() => {
     if (!unlocked) return;

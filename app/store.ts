@@ -13,3 +13,5 @@ export const createStore = (services: Services) =>
       ),
     devTools: false,
   });
+
+export type AppDispatch = ReturnType<typeof createStore>['dispatch'];

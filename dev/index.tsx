@@ -1,5 +1,6 @@
 // Requires are inlined, so only a bare import sets up Expo's runtime before anything else runs.
 import 'expo';
+import './system/idleCallbackPolyfill';
 
 import { App } from '@/app/App';
 

@@ -6,7 +6,7 @@ import { useRouteMemory } from '@/src/infrastructure/navigation/useRouteMemory';
 import { navigationTheme } from '@/src/infrastructure/theme/navigationTheme';
 import { useTheme } from '@/src/infrastructure/theme/useTheme';
 
-import { AfterUnlock } from '../AfterUnlock';
+import { BackgroundTasks } from '../BackgroundTasks';
 import { guardScreen } from './guardScreen';
 import { stackScreens } from './screens';
 import { TabNavigator } from './TabNavigator';
@@ -28,7 +28,7 @@ export function RootNavigator() {
           <Stack.Screen key={name} name={name} getComponent={load} options={{ gestureEnabled: !holdsSwipe }} />
         ))}
       </Stack.Navigator>
-      <AfterUnlock />
+      <BackgroundTasks />
     </NavigationContainer>
   );
 }

@@ -1,4 +1,14 @@
-import { createContext, type Dispatch, type ReactNode, type SetStateAction, use, useEffect, useState } from 'react';
+import {
+  createContext,
+  type Dispatch,
+  type ReactNode,
+  type RefObject,
+  type SetStateAction,
+  startTransition,
+  use,
+  useEffect,
+  useState,
+} from 'react';
 import type { TextInput } from 'react-native';
 
 /** React Native's refs are DOM-like nodes, although its types do not say so yet. */
@@ -23,13 +33,19 @@ export function FieldOrder({ children }: { children: ReactNode }) {
 }
 
 /** Enters an input into the order, and gives the one after it. */
-export function useNextInput(input: TextInput | null): TextInput | undefined {
+export function useNextInput(inputRef: RefObject<TextInput | null>): TextInput | undefined {
+  const [input, setInput] = useState<TextInput | null>(null);
   const inputs = use(InputsContext);
   const setInputs = use(SetInputsContext);
   useEffect(() => {
-    if (!input || !setInputs) return;
-    setInputs((others) => [...others, input].sort(inReadingOrder));
-    return () => setInputs((all) => all.filter((other) => other !== input));
-  }, [input, setInputs]);
+    const mountedInput = inputRef.current;
+    if (!mountedInput || !setInputs) return;
+    // These updates re-render every field of the form, so they must not block its first paint.
+    startTransition(() => {
+      setInput(mountedInput);
+      setInputs((others) => [...others, mountedInput].sort(inReadingOrder));
+    });
+    return () => startTransition(() => setInputs((all) => all.filter((other) => other !== mountedInput)));
+  }, [inputRef, setInputs]);
   return inputs.find((_, index) => inputs[index - 1] === input);
 }

@@ -47,6 +47,7 @@ export function FormScreen<Input extends FieldValues, Output>(props: FormScreenP
   );
   return (
     <Screen
+      layout="form"
       header={<BarHeader title={title} action={deleteButton} />}
       footer={
         <>

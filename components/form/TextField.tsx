@@ -1,4 +1,4 @@
-import { useImperativeHandle, useState } from 'react';
+import { useImperativeHandle, useRef } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { StyleSheet, type TextInput } from 'react-native';
 
@@ -38,9 +38,9 @@ export function TextField<Values extends FieldValues, Output>({
 }: TextFieldProps<Values, Output>) {
   const { t } = useLocalizer();
   const { value, onChange, onBlur, setFocusTarget, error } = useField<string | null, Values, Output>(control, name);
-  const [input, setInput] = useState<TextInput | null>(null);
-  const next = useNextInput(input);
-  useImperativeHandle(setFocusTarget, () => input, [input]);
+  const inputRef = useRef<TextInput>(null);
+  const next = useNextInput(inputRef);
+  useImperativeHandle(setFocusTarget, () => inputRef.current, []);
 
   const returnKey: Partial<TextInputBoxProps> = {
     enterKeyHint: next ? 'next' : 'done',
@@ -53,7 +53,7 @@ export function TextField<Values extends FieldValues, Output>({
       <TextInputBox
         {...props}
         {...(!props.multiline && returnKey)}
-        ref={setInput}
+        ref={inputRef}
         label={label}
         aria-required={required}
         accessibilityHint={error ?? (required ? t('common.field.requiredHint') : hint)}

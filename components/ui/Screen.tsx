@@ -1,7 +1,6 @@
 import { type ReactNode, type Ref, useState } from 'react';
-import { View } from 'react-native';
+import { ScrollView, type ScrollViewProps, View } from 'react-native';
 import {
-  KeyboardAvoidingView,
   KeyboardAwareScrollView,
   type KeyboardAwareScrollViewRef,
   KeyboardStickyView,
@@ -21,8 +20,12 @@ const CARET_CLEARANCE = 56;
 
 interface ScreenProps {
   header?: ReactNode;
-  /** False for a list or a viewer, which then gets the whole column without padding. See `useContentStyle`. */
-  scroll?: boolean;
+  /**
+   * `form` scrolls and keeps the focused input above the keyboard; use it on every screen with a text input.
+   * `fixed` gives a list or viewer the whole column without padding. See `useContentStyle`.
+   */
+  layout?: 'scroll' | 'form' | 'fixed';
+  /** Set only with the `form` layout. */
   scrollRef?: Ref<KeyboardAwareScrollViewRef>;
   /** Pinned above the home bar or the keyboard. */
   footer?: ReactNode;
@@ -30,35 +33,30 @@ interface ScreenProps {
   children: ReactNode;
 }
 
-export function Screen({ header, scroll = true, scrollRef, footer, fab, children }: ScreenProps) {
+export function Screen({ header, layout = 'scroll', scrollRef, footer, fab, children }: ScreenProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const bottomInset = useBottomInset();
   const contentStyle = useContentStyle({ fab: !!fab, footer: !!footer });
   const [footerHeight, setFooterHeight] = useState(0);
   const aboveKeyboard = footer ? footerHeight : 0;
+  const scrollProps: ScrollViewProps = {
+    tabIndex: 0,
+    keyboardShouldPersistTaps: 'handled',
+    style: styles.fill,
+    contentContainerStyle: contentStyle,
+  };
 
   return (
     <ScreenSurface style={[styles.screen, { paddingLeft: insets.left, paddingRight: insets.right }]}>
       <View style={[!!header && styles.header, { paddingTop: insets.top }]}>{header}</View>
-      <FieldOrder>
-        {scroll ? (
-          <KeyboardAwareScrollView
-            ref={scrollRef}
-            tabIndex={0}
-            bottomOffset={aboveKeyboard + CARET_CLEARANCE}
-            keyboardShouldPersistTaps="handled"
-            style={styles.fill}
-            contentContainerStyle={contentStyle}
-          >
-            {children}
-          </KeyboardAwareScrollView>
-        ) : (
-          <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={aboveKeyboard} style={styles.column}>
-            {children}
-          </KeyboardAvoidingView>
-        )}
-      </FieldOrder>
+      {layout === 'form' && (
+        <KeyboardAwareScrollView {...scrollProps} ref={scrollRef} bottomOffset={aboveKeyboard + CARET_CLEARANCE}>
+          <FieldOrder>{children}</FieldOrder>
+        </KeyboardAwareScrollView>
+      )}
+      {layout === 'scroll' && <ScrollView {...scrollProps}>{children}</ScrollView>}
+      {layout === 'fixed' && <View style={styles.column}>{children}</View>}
       {!!fab && <View style={[styles.fab, { bottom: bottomInset + aboveKeyboard + spacing.lg }]}>{fab}</View>}
       {!!footer && (
         <KeyboardStickyView offset={{ opened: bottomInset }} style={[styles.footer, { paddingBottom: bottomInset }]}>

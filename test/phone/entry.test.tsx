@@ -3,6 +3,8 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import { AppRegistry } from 'react-native';
 import 'react-native-gesture-handler/jestSetup';
 
+import '@/dev/system/idleCallbackPolyfill';
+
 import './support/fileSystem';
 import './support/nativeCrypto';
 import './support/nativeNotifications';

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { listDueServices } from '@/src/features/maintenance/data/scheduleRepository';
 import { deleteService, saveService } from '@/src/features/maintenance/data/serviceRepository';
-import { dueAfter, mostPressingFirst, standingOf } from '@/src/features/maintenance/domain/due';
+import { dueAfter, mostPressingFirst, needsAttention, standingOf } from '@/src/features/maintenance/domain/due';
 import { jobsOf, kindMentionedIn, SERVICE_KINDS } from '@/src/features/maintenance/domain/serviceKinds';
 import { changeSettings } from '@/src/features/settings/data/settingsRepository';
 import { setArchived } from '@/src/features/vehicles/data/vehicleRepository';
@@ -102,8 +102,42 @@ test('without such a service it counts from its start, and borrows a missing odo
 test('an archived vehicle has nothing due, but keeps its schedule', async () => {
   const { call } = await openLog({ schedules: [schedule()] });
   await call(setArchived, { id: 'wagon', archived: true }, new Date());
-  expect(await call(listDueServices)).toEqual([]);
-  expect(await call(listDueServices, 'wagon')).toHaveLength(1);
+  const dueServices = mostPressingFirst(await call(listDueServices), '2030-01-01');
+  expect(dueServices).toHaveLength(1);
+  expect(dueServices.filter(needsAttention)).toEqual([]);
+});
+
+test('each schedule counts from the matching service of its own vehicle', async () => {
+  const { call } = await openLog({
+    schedules: [
+      schedule({ id: 'wagon-oil' }),
+      schedule({ id: 'truck-oil', vehicleId: 'truck' }),
+      schedule({ id: 'wagon-brakes', serviceType: 'Brakes' }),
+    ],
+    services: [
+      service('2026-02-01', 1000),
+      service('2026-03-01', 2000, 'Brakes'),
+      service('2026-04-01', 70_000, 'Oil change', { vehicleId: 'truck' }),
+    ],
+  });
+  const dueServices = await call(listDueServices);
+  expect(Object.fromEntries(dueServices.map((service) => [service.schedule.id, service.due]))).toMatchObject({
+    'wagon-oil': { odometer: 6000, distanceLeft: 4000 },
+    'wagon-brakes': { odometer: 7000, distanceLeft: 5000 },
+    'truck-oil': { odometer: 75_000, distanceLeft: 5000 },
+  });
+});
+
+test('the query count does not depend on the number of schedules', async () => {
+  async function countQueries(scheduleCount) {
+    const { vault } = await openLog({ schedules: Array.from({ length: scheduleCount }, () => schedule()) });
+    return vault.read(async (sql, connection) => {
+      const querySpy = jest.spyOn(connection, 'query');
+      await listDueServices(sql);
+      return querySpy.mock.calls.length;
+    });
+  }
+  expect(await countQueries(20)).toBe(await countQueries(1));
 });
 
 function dueService(driven, changes = {}) {

@@ -1,7 +1,7 @@
 import { listInsurerReminders } from '@/src/features/accidents/data/statusRepository';
 import { listDueServices } from '@/src/features/maintenance/data/scheduleRepository';
 import { createReconciler } from '@/src/features/reminders/application/reconciler';
-import { readPapers } from '@/src/features/reminders/data/reminderRepository';
+import { readGarage } from '@/src/features/vehicles/data/garageRepository';
 
 import { english } from './records';
 
@@ -10,7 +10,7 @@ export function unlock(app) {
   const reconcile = createReconciler(app);
   return async (localizer = english) => {
     const records = await app.vault.read(async (sql) => ({
-      ...(await readPapers(sql)),
+      ...(await readGarage(sql)),
       services: await listDueServices(sql),
       reports: await listInsurerReminders(sql),
     }));

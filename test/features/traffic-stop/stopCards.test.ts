@@ -1,6 +1,6 @@
 import { saveDocument } from '@/src/features/documents/data/documentRepository';
-import { readStop } from '@/src/features/traffic-stop/data/stopRepository';
-import { stopCards } from '@/src/features/traffic-stop/domain/stopCards';
+import { selectStop, stopCards } from '@/src/features/traffic-stop/domain/stopCards';
+import { readGarage } from '@/src/features/vehicles/data/garageRepository';
 import { setArchived } from '@/src/features/vehicles/data/vehicleRepository';
 import { openTestVault } from '@/test/support/testVault';
 import { storePaperedVehicle } from '@/test/support/vaultRows';
@@ -12,9 +12,9 @@ beforeEach(async () => {
 
 const save = (id, type, details = {}) =>
   app.vault.write((sql) => saveDocument(sql, { id, type, vehicleId: 'wagon', ...details }, app.device.clock.now()));
-const stop = (vehicleId?) => app.vault.read((sql) => readStop(sql, vehicleId));
+const readStop = async (vehicleId?) => selectStop(await app.vault.read(readGarage), vehicleId);
 const shown = async (vehicleId?, day = '2026-03-10') =>
-  stopCards((await stop(vehicleId)).papers, day).map(({ id }) => id);
+  stopCards((await readStop(vehicleId)).papers, day).map(({ id }) => id);
 
 test('without a vehicle a stop shows the license, or nothing', async () => {
   expect(await shown()).toEqual([]);
@@ -25,13 +25,13 @@ test('without a vehicle a stop shows the license, or nothing', async () => {
 test('there is a choice only between several vehicles that are in use', async () => {
   await storePaperedVehicle(app, 'wagon');
   await storePaperedVehicle(app, 'truck');
-  expect((await stop()).choices.map(({ id }) => id)).toEqual(['wagon', 'truck']);
+  expect((await readStop()).choices.map(({ id }) => id)).toEqual(['wagon', 'truck']);
 
   await app.vault.write((sql) => setArchived(sql, { id: 'wagon', archived: true }, new Date()));
   expect(await shown()).toEqual(['truck-insurance']);
 });
 
-test('nothing of another vehicle is read, and further kinds show only if the driver said so', async () => {
+test('nothing of another vehicle is selected, and further kinds show only if the driver said so', async () => {
   const image = await storePaperedVehicle(app, 'wagon');
   await storePaperedVehicle(app, 'truck');
   await save('inspection', 'inspection', { showAtStop: true });
@@ -39,7 +39,7 @@ test('nothing of another vehicle is read, and further kinds show only if the dri
   await save('registration', 'registration');
   await save('license', 'license');
 
-  const { papers } = await stop('wagon');
+  const { papers } = await readStop('wagon');
   expect(JSON.stringify(papers)).not.toContain('truck');
   expect(stopCards(papers, '2026-03-10')).toMatchObject([
     { id: 'license', images: [] },

@@ -4,12 +4,13 @@ import { listServices, saveService } from '@/src/features/maintenance/data/servi
 import { changeSettings } from '@/src/features/settings/data/settingsRepository';
 import { vehicleFormApi } from '@/src/features/vehicles/application/vehicleFormApi';
 import { vehiclesApi } from '@/src/features/vehicles/application/vehiclesApi';
+import { listVehicles } from '@/src/features/vehicles/data/vehicleRepository';
 import { fileNames } from '@/test/faults/leaks';
 import { openTestVault } from '@/test/support/testVault';
 
 import { call, sealPhoto, service, storeDocument, storeVehicle } from './garageSteps';
 
-const { garage, vehicles, deleteVehicle, setArchived } = vehiclesApi.endpoints;
+const { garage, deleteVehicle, setArchived } = vehiclesApi.endpoints;
 const ids = (rows) => rows.map((row) => row.id);
 
 async function twoVehicles() {
@@ -56,11 +57,11 @@ test('an archived vehicle leaves the list with its records kept, and can be brou
   await storeDocument(app, 'policy');
   await call(app, setArchived, { id: 'wagon', archived: true });
   await storeVehicle(app, 'wagon', { nickname: 'Sold' });
-  expect(ids(await call(app, vehicles))).toEqual(['truck']);
+  expect(ids(await app.vault.read((sql) => listVehicles(sql)))).toEqual(['truck']);
   expect(ids((await call(app, garage)).documents)).toEqual(['policy']);
 
   await call(app, setArchived, { id: 'wagon', archived: false });
-  expect(ids(await call(app, vehicles))).toEqual(['wagon', 'truck']);
+  expect(ids(await app.vault.read((sql) => listVehicles(sql)))).toEqual(['wagon', 'truck']);
 });
 
 test.each([

@@ -2,9 +2,8 @@ import { reading, running, vaultApi, writing } from '@/src/infrastructure/store/
 
 import { deleteReport, listReports, readReport } from '../data/reportRepository';
 import { markReady, markShared, setInsurerReminder, undoShared, type InsurerReminder } from '../data/statusRepository';
-import type { OwnPapers } from '../domain/ownCopy';
 import type { Report, ReportSummary } from '../domain/Report';
-import { readOwnPapers, startReport } from './startReport';
+import { startReport } from './startReport';
 
 export const reportsApi = vaultApi.injectEndpoints({
   endpoints: (build) => ({
@@ -14,10 +13,6 @@ export const reportsApi = vaultApi.injectEndpoints({
       queryFn: reading(readReport),
       providesTags: ['Reports'],
       keepUnusedDataFor: 0,
-    }),
-    ownPapers: build.query<OwnPapers, void>({
-      queryFn: reading(readOwnPapers),
-      providesTags: ['Vehicles', 'Documents'],
     }),
     startReport: build.mutation<string, void>({ queryFn: running(startReport), invalidatesTags: ['Reports'] }),
     deleteReport: build.mutation<void, string>({ queryFn: writing(deleteReport), invalidatesTags: ['Reports'] }),
@@ -34,7 +29,6 @@ export const reportsApi = vaultApi.injectEndpoints({
 export const {
   useReportsQuery,
   useReportQuery,
-  useOwnPapersQuery,
   useStartReportMutation,
   useDeleteReportMutation,
   useMarkReadyMutation,

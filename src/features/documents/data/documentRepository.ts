@@ -52,10 +52,6 @@ export async function saveDocument(sql: Sql, { id, vehicleId, seriesId, ...detai
   });
 }
 
-export async function setNotificationId(sql: Sql, id: string, notificationId: string | null) {
-  await sql.update(documents).set({ notificationId }).where(eq(documents.id, id));
-}
-
 /** Its images go with it by cascade. */
 export async function deleteDocument(sql: Sql, id: string) {
   await sql.delete(documents).where(eq(documents.id, id));

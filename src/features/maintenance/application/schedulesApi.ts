@@ -11,16 +11,15 @@ export type ScheduleFormSeed = FormSeed<Schedule> & { otherTypes: string[] };
 
 export const schedulesApi = vaultApi.injectEndpoints({
   endpoints: (build) => ({
-    dueServices: build.query<DueService[], string | undefined>({
+    dueServices: build.query<DueService[], void>({
       queryFn: reading(listDueServices),
       providesTags: ['Maintenance', 'Vehicles'],
     }),
-    maintenanceSummary: build.query<{ lastService: ListedService | null; dueServices: DueService[] }, string>({
-      queryFn: reading(async (sql, vehicleId) => ({
-        lastService: (await listServices(sql, vehicleId, { offset: 0, limit: 1 }))[0] ?? null,
-        dueServices: await listDueServices(sql, vehicleId),
-      })),
-      providesTags: ['Maintenance', 'Vehicles'],
+    lastService: build.query<ListedService | null, string>({
+      queryFn: reading(
+        async (sql, vehicleId) => (await listServices(sql, vehicleId, { offset: 0, limit: 1 }))[0] ?? null,
+      ),
+      providesTags: ['Maintenance'],
     }),
     scheduleForm: build.query<ScheduleFormSeed, { vehicleId: string; scheduleId?: string }>({
       queryFn: reading(async (sql, { vehicleId, scheduleId }) => {
@@ -50,7 +49,7 @@ export const schedulesApi = vaultApi.injectEndpoints({
 
 export const {
   useDueServicesQuery,
-  useMaintenanceSummaryQuery,
+  useLastServiceQuery,
   useScheduleFormQuery,
   useLastServiceOfTypeQuery,
   useSaveScheduleMutation,

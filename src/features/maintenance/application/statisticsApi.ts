@@ -19,11 +19,6 @@ interface Scope {
 
 const twelveMonths = (today: Day) => ({ from: startOfTwelveMonths(today), to: today });
 
-const readOverview = async (sql: Sql, { vehicleId, today }: Scope) => ({
-  service: await spendingByMonth(sql, 'service', vehicleId, twelveMonths(today)),
-  trend: await readMileageTrend(sql, vehicleId, twelveMonths(today)),
-});
-
 async function readStatistics(sql: Sql, { vehicleId, today, span }: Scope & { span: Span }) {
   const period = span === 'allTime' ? ALL_TIME : twelveMonths(today);
   return {
@@ -37,16 +32,10 @@ async function readStatistics(sql: Sql, { vehicleId, today, span }: Scope & { sp
   };
 }
 
-export type Overview = Awaited<ReturnType<typeof readOverview>>;
-
 export type Statistics = Awaited<ReturnType<typeof readStatistics>>;
 
 export const statisticsApi = vaultApi.injectEndpoints({
   endpoints: (build) => ({
-    maintenanceOverview: build.query<Overview, Scope>({
-      queryFn: reading(readOverview),
-      providesTags: ['Maintenance'],
-    }),
     statistics: build.query<Statistics, Scope & { span: Span }>({
       queryFn: reading(readStatistics),
       providesTags: ['Maintenance', 'Vehicles'],
@@ -54,4 +43,4 @@ export const statisticsApi = vaultApi.injectEndpoints({
   }),
 });
 
-export const { useMaintenanceOverviewQuery, useStatisticsQuery } = statisticsApi;
+export const { useStatisticsQuery } = statisticsApi;

@@ -11,6 +11,7 @@ import { drivenSince, type MileageTrend } from '../domain/mileageTrend';
 import type { Neighbours } from '../domain/odometerWarning';
 import { firstOfMonth } from '../domain/spending';
 import { type LogTable, monthOf, type Period } from './logQueries';
+import { getRequestField, lookUpPoints } from './pointLookup';
 import { readings, services } from './tables';
 
 type Filter = (table: LogTable) => SQL | undefined;
@@ -22,30 +23,31 @@ const ORDERS = {
   highest: [desc(ODOMETER), desc(DATE)],
 };
 
+type Order = keyof typeof ORDERS;
+
 const PACE_DAYS = 180;
 
-const withOdometer = (table: LogTable, vehicleId: string, filter?: Filter) =>
+const withOdometer = (table: LogTable, vehicleId: string | SQL, filter?: Filter) =>
   and(eq(table.vehicleId, vehicleId), isNotNull(table.odometer), filter?.(table));
 
-/** One odometer from among readings and services alike. */
-async function findPoint(
-  sql: Sql,
-  vehicleId: string,
-  order: keyof typeof ORDERS,
-  filter?: Filter,
-): Promise<OdometerPoint | null> {
+/** Builds the query for the first odometer value in `order`, across the readings and services tables. */
+function selectPoint(sql: Sql, vehicleId: string | SQL, order: Order, filter?: Filter) {
   const pointsOf = (table: LogTable) =>
     sql
       .select({ date: table.date, odometer: raw<number>`${table.odometer}` })
       .from(table)
       .where(withOdometer(table, vehicleId, filter));
   const points = pointsOf(readings).unionAll(pointsOf(services));
-  return (
-    (await points
-      .orderBy(...ORDERS[order])
-      .limit(1)
-      .get()) ?? null
-  );
+  return points.orderBy(...ORDERS[order]).limit(1);
+}
+
+async function findPoint(sql: Sql, vehicleId: string, order: Order, filter?: Filter): Promise<OdometerPoint | null> {
+  return (await selectPoint(sql, vehicleId, order, filter).get()) ?? null;
+}
+
+/** The batched form of `findPoint`: returns one result per request. */
+function findPoints(sql: Sql, requests: { vehicleId: string }[], order: Order, filter?: Filter) {
+  return lookUpPoints<OdometerPoint>(sql, requests, selectPoint(sql, getRequestField('vehicleId'), order, filter));
 }
 
 /** The entry itself is left out. A service with a low odometer does not hide the last reading. */
@@ -64,19 +66,31 @@ export async function findNeighbours(
   };
 }
 
-/** The last odometer up to a day, or else the first after it. */
-export async function odometerAround(sql: Sql, vehicleId: string, day: Day): Promise<number | null> {
-  const before = await findPoint(sql, vehicleId, 'last', (table) => lte(table.date, day));
-  return (before ?? (await findPoint(sql, vehicleId, 'first')))?.odometer ?? null;
+/** Returns, per request, the vehicle's last point on or before `date`, or else its first point. */
+export async function findPointsNear(sql: Sql, requests: { vehicleId: string; date: Day | null }[]) {
+  const lastPoints = await findPoints(sql, requests, 'last', (table) => lte(table.date, getRequestField('date')));
+  if (!lastPoints.includes(null)) return lastPoints;
+  const firstPoints = await findPoints(sql, requests, 'first');
+  return lastPoints.map((point, index) => point ?? firstPoints[index] ?? null);
 }
 
-export async function readDriving(sql: Sql, vehicleId: string): Promise<Driving | null> {
-  const latest = await findPoint(sql, vehicleId, 'highest');
-  if (!latest) return null;
-  const earlier = await findPoint(sql, vehicleId, 'last', (table) =>
-    lte(table.date, plusDays(latest.date, -PACE_DAYS)),
-  );
-  return { latest, earlier: earlier ?? (await findPoint(sql, vehicleId, 'first')) ?? latest };
+/** Returns each vehicle's `Driving` by vehicle id. Vehicles without an odometer value are omitted. */
+export async function readDrivingByVehicle(sql: Sql, vehicleIds: string[]): Promise<Map<string, Driving>> {
+  const requests = [...new Set(vehicleIds)].map((vehicleId) => ({ vehicleId }));
+  const latestPoints = await findPoints(sql, requests, 'highest');
+  const earlierRequests = requests.map(({ vehicleId }, index) => {
+    const latest = latestPoints[index];
+    return { vehicleId, date: latest ? plusDays(latest.date, -PACE_DAYS) : null };
+  });
+  const earlierPoints = await findPointsNear(sql, earlierRequests);
+
+  const drivingByVehicle = new Map<string, Driving>();
+  requests.forEach(({ vehicleId }, index) => {
+    const latest = latestPoints[index];
+    const earlier = earlierPoints[index];
+    if (latest && earlier) drivingByVehicle.set(vehicleId, { latest, earlier });
+  });
+  return drivingByVehicle;
 }
 
 export async function readMileageTrend(sql: Sql, vehicleId: string, { from, to }: Period): Promise<MileageTrend> {

@@ -1,13 +1,12 @@
-import { eq, isNull } from 'drizzle-orm/sql/expressions';
+import { eq } from 'drizzle-orm/sql/expressions';
 
 import { vehicles } from '@/src/features/vehicles/data/tables';
 import type { Sql } from '@/src/infrastructure/database/Database';
-import { cached } from '@/src/shared/cached';
 
 import { dueAfter, type DueService } from '../domain/due';
 import type { Schedule } from '../domain/Schedule';
-import { odometerAround, readDriving } from './odometerRepository';
-import { findLastOfType } from './serviceRepository';
+import { findPointsNear, readDrivingByVehicle } from './odometerRepository';
+import { findLastOfTypes } from './serviceRepository';
 import { schedules } from './tables';
 
 export function listSchedules(sql: Sql, vehicleId: string): Promise<Schedule[]> {
@@ -22,20 +21,27 @@ export async function deleteSchedule(sql: Sql, id: string): Promise<void> {
   await sql.delete(schedules).where(eq(schedules.id, id));
 }
 
-/** Each schedule of one vehicle, or of every vehicle that is not archived, with when it is due. */
-export async function listDueServices(sql: Sql, vehicleId?: string): Promise<DueService[]> {
+/** Returns every schedule with its due point, archived vehicles included. The query count is constant. */
+export async function listDueServices(sql: Sql): Promise<DueService[]> {
   const rows = await sql
     .select({ schedule: schedules, vehicle: vehicles })
     .from(schedules)
-    .innerJoin(vehicles, eq(vehicles.id, schedules.vehicleId))
-    .where(vehicleId ? eq(vehicles.id, vehicleId) : isNull(vehicles.archivedAt));
-  const drivingOf = cached((id: string) => readDriving(sql, id));
-  const dueServices: DueService[] = [];
-  for (const { schedule, vehicle } of rows) {
-    const start = { date: schedule.startedOn, odometer: schedule.startOdometer };
-    const { date, odometer } = (await findLastOfType(sql, vehicle.id, schedule.serviceType)) ?? start;
-    const last = { date, odometer: odometer ?? (await odometerAround(sql, vehicle.id, date)) };
-    dueServices.push({ schedule, vehicle, due: dueAfter(last, schedule, await drivingOf(vehicle.id)) });
-  }
-  return dueServices;
+    .innerJoin(vehicles, eq(vehicles.id, schedules.vehicleId));
+  const allSchedules = rows.map(({ schedule }) => schedule);
+  const vehicleIds = rows.map(({ vehicle }) => vehicle.id);
+
+  const lastServices = await findLastOfTypes(sql, allSchedules);
+  const intervals = rows.map((row, index) => ({
+    ...row,
+    start: lastServices[index] ?? { date: row.schedule.startedOn, odometer: row.schedule.startOdometer },
+  }));
+  const startRequests = intervals.map(({ vehicle, start }) => ({ vehicleId: vehicle.id, date: start.date }));
+  const pointsNearStart = await findPointsNear(sql, startRequests);
+  const drivingByVehicle = await readDrivingByVehicle(sql, vehicleIds);
+
+  return intervals.map(({ schedule, vehicle, start }, index) => {
+    const odometer = start.odometer ?? pointsNearStart[index]?.odometer ?? null;
+    const driving = drivingByVehicle.get(vehicle.id) ?? null;
+    return { schedule, vehicle, due: dueAfter({ date: start.date, odometer }, schedule, driving) };
+  });
 }

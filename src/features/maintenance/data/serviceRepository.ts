@@ -1,5 +1,5 @@
 import { and, eq } from 'drizzle-orm/sql/expressions';
-import { sql as raw } from 'drizzle-orm/sql/sql';
+import { sql as raw, type SQL } from 'drizzle-orm/sql/sql';
 import { getTableColumns } from 'drizzle-orm/utils';
 
 import { listImages, setImages } from '@/src/features/images/data/imageRepository';
@@ -10,6 +10,7 @@ import { found } from '@/src/shared/problem';
 import type { ListedService, Service, ServiceWithReceipts } from '../domain/LogEntry';
 import { jobsOf } from '../domain/serviceKinds';
 import { EVERY_ROW, inBatches, newestFirst } from './logQueries';
+import { getRequestField, lookUpPoints } from './pointLookup';
 import { services } from './tables';
 
 const { jobs, ...SERVICE } = getTableColumns(services);
@@ -32,16 +33,27 @@ export async function findService(sql: Sql, id: string): Promise<ServiceWithRece
   return { ...service, receipts: await listImages(sql, 'serviceId', id) };
 }
 
-/** The newest service that did every job this type names. */
-export function findLastOfType(sql: Sql, vehicleId: string, type: string): Promise<Service | undefined> {
-  const didEachJob = jobsOf(type).map((job) => raw`instr(${jobs}, ${`|${job}|`}) > 0`);
+/** Builds the query for the newest service that includes every job in the JSON array `jobsJson`. */
+function selectLastWithJobs(sql: Sql, vehicleId: string | SQL, jobsJson: string | SQL) {
+  const missingJobs = raw`select 1 from json_each(${jobsJson}) as job where instr(${jobs}, '|' || job.value || '|') = 0`;
   return sql
     .select(SERVICE)
     .from(services)
-    .where(and(eq(services.vehicleId, vehicleId), ...didEachJob))
+    .where(and(eq(services.vehicleId, vehicleId), raw`not exists (${missingJobs})`))
     .orderBy(...newestFirst(services))
-    .limit(1)
-    .get();
+    .limit(1);
+}
+
+/** Returns the newest service that includes every job named in `serviceType`. */
+export function findLastOfType(sql: Sql, vehicleId: string, serviceType: string): Promise<Service | undefined> {
+  return selectLastWithJobs(sql, vehicleId, JSON.stringify(jobsOf(serviceType))).get();
+}
+
+/** The batched form of `findLastOfType`: returns one date and odometer per item of `types`. */
+export function findLastOfTypes(sql: Sql, types: Pick<Service, 'vehicleId' | 'serviceType'>[]) {
+  const requests = types.map(({ vehicleId, serviceType }) => ({ vehicleId, jobs: jobsOf(serviceType) }));
+  const subquery = selectLastWithJobs(sql, getRequestField('vehicleId'), getRequestField('jobs'));
+  return lookUpPoints<Pick<Service, 'date' | 'odometer'>>(sql, requests, subquery);
 }
 
 export async function saveService(sql: Sql, { receipts, ...service }: ServiceWithReceipts): Promise<void> {

@@ -1,4 +1,4 @@
-import type { Vehicle } from '@/src/features/vehicles/domain/Vehicle';
+import { isActive, type Vehicle } from '@/src/features/vehicles/domain/Vehicle';
 import { type Day, daysBetween, plusDays, plusMonths } from '@/src/shared/day';
 
 import type { OdometerPoint } from './LogEntry';
@@ -106,4 +106,5 @@ export const mostPressingFirst = (services: DueService[], today: Day): RankedSer
     .map((service) => ({ ...service, standing: standingOf(service, today) }))
     .sort((a, b) => morePressing(a.standing ?? UNKNOWN, b.standing ?? UNKNOWN));
 
-export const needsAttention = ({ standing }: RankedService) => standing !== null && standing.status !== 'onTrack';
+export const needsAttention = ({ vehicle, standing }: RankedService) =>
+  isActive(vehicle) && standing !== null && standing.status !== 'onTrack';

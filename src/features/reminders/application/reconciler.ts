@@ -1,11 +1,10 @@
-import { setNotificationId } from '@/src/features/documents/data/documentRepository';
 import type { Device } from '@/src/infrastructure/device/Device';
 import type { LocalNotification } from '@/src/infrastructure/device/system';
 import type { Localizer } from '@/src/infrastructure/localization/createLocalizer';
 import type { Vault, VaultContext } from '@/src/infrastructure/vault/Vault';
 import { createQueue, ignore } from '@/src/shared/queue';
 
-import { listNotificationIds } from '../data/reminderRepository';
+import { listNotificationIds, updateNotificationIds } from '../data/reminderRepository';
 import { targetText } from '../domain/AlertTarget';
 import { deriveAlerts, type ReminderRecords } from '../domain/deriveAlerts';
 
@@ -16,12 +15,10 @@ async function storeNotificationIds(vault: Vault, alerts: LocalNotification[]) {
   const changes = (await vault.read(listNotificationIds)).flatMap(({ id, notificationId }) => {
     const own = alerts.filter(({ target }) => target === targetText({ kind: 'document', id }));
     const ids = own.map((alert) => alert.id).join(',') || null;
-    return ids === notificationId ? [] : [{ id, ids }];
+    return ids === notificationId ? [] : [{ id, notificationId: ids }];
   });
   if (changes.length === 0) return;
-  await vault.write(async (sql) => {
-    for (const { id, ids } of changes) await setNotificationId(sql, id, ids);
-  });
+  await vault.write((sql) => updateNotificationIds(sql, changes));
 }
 
 /**

@@ -1,15 +1,9 @@
-import { reading, vaultApi } from '@/src/infrastructure/store/vaultApi';
+import { useGarageQuery } from '@/src/features/vehicles/application/vehiclesApi';
 
-import { readStop } from '../data/stopRepository';
-import type { Stop } from '../domain/stopCards';
+import { selectStop } from '../domain/stopCards';
 
-const stopApi = vaultApi.injectEndpoints({
-  endpoints: (build) => ({
-    stop: build.query<Stop, string | undefined>({
-      queryFn: reading(readStop),
-      providesTags: ['Vehicles', 'Documents'],
-    }),
-  }),
-});
-
-export const { useStopQuery } = stopApi;
+/** Derives the stop from the cached garage, so that opening it needs no database query. */
+export function useStopQuery(vehicleId?: string) {
+  const { data: garage, error, refetch } = useGarageQuery();
+  return { data: garage && selectStop(garage, vehicleId), error, refetch };
+}

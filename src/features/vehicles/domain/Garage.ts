@@ -1,4 +1,5 @@
 import type { VaultDocument } from '@/src/features/documents/domain/VaultDocument';
+import type { SlotImage } from '@/src/features/images/domain/slots';
 
 import type { Vehicle } from './Vehicle';
 
@@ -6,4 +7,5 @@ import type { Vehicle } from './Vehicle';
 export interface Garage {
   vehicles: Vehicle[];
   documents: VaultDocument[];
+  documentImages: (SlotImage & { documentId: string | null })[];
 }

@@ -32,7 +32,7 @@ export function Wizard({ report }: { report: Report }) {
 
   return (
     <Screen
-      scroll={step !== 'photos'}
+      layout={step === 'photos' ? 'fixed' : 'form'}
       scrollRef={scroller}
       header={
         <BarHeader title={t('accidents.wizard.title')} leading="close" action={<SaveState draft={draft} />}>

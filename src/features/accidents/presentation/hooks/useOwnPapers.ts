@@ -1,7 +1,10 @@
-import { useOwnPapersQuery } from '../../application/reportsApi';
+import { useGarageQuery } from '@/src/features/vehicles/application/vehiclesApi';
+import { isActive } from '@/src/features/vehicles/domain/Vehicle';
+
 import type { OwnPapers } from '../../domain/ownCopy';
 
-const NONE: OwnPapers = { vehicles: [], documents: [] };
-
-/** If the vehicles cannot be read, the report goes on and the car can be typed in. */
-export const useOwnPapers = (): OwnPapers => useOwnPapersQuery().data ?? NONE;
+/** If the garage query fails, returns empty lists, so that the vehicle can still be entered by hand. */
+export function useOwnPapers(): OwnPapers {
+  const { data: garage } = useGarageQuery();
+  return { vehicles: garage?.vehicles.filter(isActive) ?? [], documents: garage?.documents ?? [] };
+}

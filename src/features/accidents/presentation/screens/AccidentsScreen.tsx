@@ -2,6 +2,7 @@ import { FlatList } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { LIST_VIRTUALIZATION } from '@/components/ui/listVirtualization';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { TitleHeader } from '@/components/ui/TitleHeader';
@@ -25,10 +26,11 @@ export function AccidentsScreen() {
   const headerButton = (query.data ? query.data.length > 0 : query.isError) && <Button compact {...newReport} />;
 
   return (
-    <Screen scroll={false} header={<TitleHeader title={t('accidents.list.title')} actions={headerButton} />}>
+    <Screen layout="fixed" header={<TitleHeader title={t('accidents.list.title')} actions={headerButton} />}>
       <QueryView query={query}>
         {(reports) => (
           <FlatList
+            {...LIST_VIRTUALIZATION}
             data={reports}
             renderItem={({ item }) => <ReportRow report={item} />}
             contentContainerStyle={contentStyle}

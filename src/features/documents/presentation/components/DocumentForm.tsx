@@ -5,6 +5,7 @@ import { FormScreen } from '@/components/form/FormScreen';
 import { ToggleField } from '@/components/form/ToggleField';
 import { useRecordId } from '@/components/form/useRecordId';
 import { useScreenForm } from '@/components/form/useScreenForm';
+import { Deferred } from '@/components/ui/Deferred';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { ImageSlots } from '@/src/features/images/presentation/components/ImageSlots';
 import { ReminderCard } from '@/src/features/reminders/presentation/components/ReminderCard';
@@ -61,19 +62,21 @@ export function DocumentForm({ initial, stored, vehicle, previous, renewal, open
         {...(type === 'license' ? { sides: true } : { max: MAX_DOCUMENT_IMAGES, allowsPdf: true })}
       />
       <DocumentFields form={form} previous={previous} renewal={renewal} />
-      <ReminderCard control={control} stored={stored} renewal={renewal} vehicle={vehicle} />
-      {!isCoreType(type) && (
-        <RowGroup>
-          <ToggleField
-            control={control}
-            name="showAtStop"
-            icon="police-badge"
-            tone="primary"
-            label={t('documents.form.showAtStop')}
-            hint={t('documents.form.showAtStopHint')}
-          />
-        </RowGroup>
-      )}
+      <Deferred>
+        <ReminderCard control={control} stored={stored} renewal={renewal} vehicle={vehicle} />
+        {!isCoreType(type) && (
+          <RowGroup>
+            <ToggleField
+              control={control}
+              name="showAtStop"
+              icon="police-badge"
+              tone="primary"
+              label={t('documents.form.showAtStop')}
+              hint={t('documents.form.showAtStopHint')}
+            />
+          </RowGroup>
+        )}
+      </Deferred>
     </FormScreen>
   );
 }

@@ -2,6 +2,7 @@ import { skipToken } from '@reduxjs/toolkit/query/react';
 import type { ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
+import { LIST_VIRTUALIZATION } from '@/components/ui/listVirtualization';
 import { ProblemBanner } from '@/components/ui/ProblemBanner';
 import { QueryView } from '@/components/ui/QueryView';
 import { SectionHeading } from '@/components/ui/SectionHeading';
@@ -32,9 +33,9 @@ export function LogList({ vehicle, section, children }: LogListProps) {
   const retry = { label: t('common.retry'), onPress: log.refetch };
   return (
     <FlatList
+      {...LIST_VIRTUALIZATION}
       data={rows}
-      initialNumToRender={6}
-      windowSize={5}
+      initialNumToRender={4}
       contentContainerStyle={[useContentStyle({ fab: true }), styles.list]}
       onEndReached={() => log.hasNextPage && log.fetchNextPage()}
       ListHeaderComponent={

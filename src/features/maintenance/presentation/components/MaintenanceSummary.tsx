@@ -5,7 +5,7 @@ import { isActive, type Vehicle } from '@/src/features/vehicles/domain/Vehicle';
 import { useLocalizer } from '@/src/infrastructure/localization/useLocalizer';
 import { useToday } from '@/src/infrastructure/localization/useToday';
 
-import { useMaintenanceSummaryQuery } from '../../application/schedulesApi';
+import { useDueServicesQuery, useLastServiceQuery } from '../../application/schedulesApi';
 import { mostPressingFirst, needsAttention } from '../../domain/due';
 import { standingText } from '../dueWording';
 import { useAddRecord } from '../hooks/useAddRecord';
@@ -21,15 +21,18 @@ export function MaintenanceSummary({ vehicle }: { vehicle: Vehicle }) {
   const today = useToday();
   const add = useAddRecord(vehicle.id);
   const open = useOpenMaintenance();
-  const { currentData: summary, error, refetch } = useMaintenanceSummaryQuery(vehicle.id);
-  if (!summary) return <ProblemBanner error={error} action={{ label: t('common.retry'), onPress: refetch }} />;
+  const { currentData: lastService, error, refetch } = useLastServiceQuery(vehicle.id);
+  const { data: allDueServices = [] } = useDueServicesQuery();
+  if (lastService === undefined)
+    return <ProblemBanner error={error} action={{ label: t('common.retry'), onPress: refetch }} />;
 
-  const ranked = isActive(vehicle) ? mostPressingFirst(summary.dueServices, today) : [];
+  const dueServices = allDueServices.filter((service) => service.vehicle.id === vehicle.id);
+  const ranked = isActive(vehicle) ? mostPressingFirst(dueServices, today) : [];
   const shown = ranked.filter((service, index) => index === 0 || needsAttention(service));
   return (
     <RowGroup title={t('shell.tabs.maintenance')}>
-      {summary.lastService ? (
-        <ServiceItem as={Row} service={summary.lastService} unit={vehicle.unit} dayLength="medium" />
+      {lastService ? (
+        <ServiceItem as={Row} service={lastService} unit={vehicle.unit} dayLength="medium" />
       ) : (
         <Row
           {...ENTRY_LOOKS.service}

@@ -9,7 +9,7 @@ import { useToday } from '@/src/infrastructure/localization/useToday';
 import { useAppNavigation } from '@/src/infrastructure/navigation/useAppNavigation';
 import { dotted } from '@/src/shared/dotted';
 
-import { useMaintenanceOverviewQuery } from '../../application/statisticsApi';
+import { useStatisticsQuery } from '../../application/statisticsApi';
 import { lastTwelveMonths, spentIn, totalsOf } from '../../domain/spending';
 import { BarChart } from '../charts/BarChart';
 import { MileageChart } from '../charts/MileageChart';
@@ -20,7 +20,7 @@ import { Figure } from './Figure';
 export function OverviewCard({ vehicle, section }: { vehicle: Vehicle; section: 'service' | 'mileage' }) {
   const { t, format, region } = useLocalizer();
   const today = useToday();
-  const { currentData: overview } = useMaintenanceOverviewQuery({ vehicleId: vehicle.id, today });
+  const { currentData: overview } = useStatisticsQuery({ vehicleId: vehicle.id, today, span: 'twelveMonths' });
   if (!overview) return null;
 
   if (section === 'mileage') {

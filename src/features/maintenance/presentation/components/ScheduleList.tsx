@@ -15,9 +15,10 @@ import { ScheduleCard } from './ScheduleCard';
 export function ScheduleList({ vehicle }: { vehicle: Vehicle }) {
   const { t } = useLocalizer();
   const today = useToday();
-  const query = useDueServicesQuery(vehicle.id);
+  const query = useDueServicesQuery();
+  const dueServices = query.data?.filter((service) => service.vehicle.id === vehicle.id);
   return (
-    <QueryView query={{ ...query, data: query.currentData }}>
+    <QueryView query={{ ...query, data: dueServices }}>
       {(services) =>
         services.length === 0 ? (
           <EmptySection vehicleId={vehicle.id} section="schedule" />

@@ -16,7 +16,7 @@ export function ServiceDueCard() {
   const localizer = useLocalizer();
   const today = useToday();
   const open = useOpenMaintenance();
-  const { data = [] } = useDueServicesQuery(undefined);
+  const { data = [] } = useDueServicesQuery();
   const [first, ...others] = mostPressingFirst(data, today).filter(needsAttention);
   if (!first?.standing) return null;
 

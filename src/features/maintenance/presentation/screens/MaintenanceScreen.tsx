@@ -6,7 +6,7 @@ import { Screen } from '@/components/ui/Screen';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { TitleHeader } from '@/components/ui/TitleHeader';
 import { ImportButton } from '@/src/features/transfer/presentation/components/ImportButton';
-import { useVehiclesQuery } from '@/src/features/vehicles/application/vehiclesApi';
+import { useGarageQuery } from '@/src/features/vehicles/application/vehiclesApi';
 import { isActive } from '@/src/features/vehicles/domain/Vehicle';
 import { useLocalizer } from '@/src/infrastructure/localization/useLocalizer';
 import type { TabRoutes } from '@/src/infrastructure/navigation/routes';
@@ -21,8 +21,8 @@ import { type Section, SECTIONS } from '../sections';
 export function MaintenanceScreen({ route, navigation: tab }: BottomTabScreenProps<TabRoutes, 'Maintenance'>) {
   const { t } = useLocalizer();
   const navigation = useAppNavigation();
-  const query = useVehiclesQuery({ withArchived: true });
-  const vehicles = [...(query.data ?? [])].sort((a, b) => Number(isActive(b)) - Number(isActive(a)));
+  const query = useGarageQuery();
+  const vehicles = [...(query.data?.vehicles ?? [])].sort((a, b) => Number(isActive(b)) - Number(isActive(a)));
   const vehicle = vehicles.find(({ id }) => id === route.params?.vehicleId) ?? vehicles[0];
   const section = route.params?.section ?? 'service';
   const title = t('shell.tabs.maintenance');
@@ -53,7 +53,7 @@ export function MaintenanceScreen({ route, navigation: tab }: BottomTabScreenPro
   const show = (chosen: Section) => tab.setParams({ vehicleId: vehicle.id, section: chosen });
   return (
     <Screen
-      scroll={false}
+      layout="fixed"
       header={<TitleHeader title={title} actions={<MoreButton vehicle={vehicle} />} />}
       fab={<AddButton vehicleId={vehicle.id} onAdd={show} />}
     >

@@ -4,6 +4,7 @@ import { TextField } from '@/components/form/TextField';
 import { ToggleField } from '@/components/form/ToggleField';
 import { useRecordId } from '@/components/form/useRecordId';
 import { useScreenForm } from '@/components/form/useScreenForm';
+import { Deferred } from '@/components/ui/Deferred';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { WhenLoaded } from '@/components/ui/WhenLoaded';
 import { ImageSlots } from '@/src/features/images/presentation/components/ImageSlots';
@@ -74,15 +75,17 @@ function ServiceForm({ seed, serviceType }: { seed: FormSeed<ServiceWithReceipts
       />
       <TextField control={control} name="shop" label={t('maintenance.fields.shop')} keyboard="name" />
       <TextField control={control} name="notes" label={t('maintenance.fields.notes')} multiline />
-      <ImageSlots form={form} name="receipts" label={t('maintenance.fields.receipt')} max={MAX_RECEIPTS} printCopy />
-      <RowGroup>
-        <ToggleField
-          control={control}
-          name="otherExpense"
-          label={t('maintenance.fields.otherExpense')}
-          hint={t('maintenance.fields.otherExpenseHint')}
-        />
-      </RowGroup>
+      <Deferred>
+        <ImageSlots form={form} name="receipts" label={t('maintenance.fields.receipt')} max={MAX_RECEIPTS} printCopy />
+        <RowGroup>
+          <ToggleField
+            control={control}
+            name="otherExpense"
+            label={t('maintenance.fields.otherExpense')}
+            hint={t('maintenance.fields.otherExpenseHint')}
+          />
+        </RowGroup>
+      </Deferred>
     </RecordForm>
   );
 }

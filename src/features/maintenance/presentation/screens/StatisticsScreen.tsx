@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { AppText } from '@/components/ui/AppText';
 import { BarHeader } from '@/components/ui/BarHeader';
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
+import { Deferred } from '@/components/ui/Deferred';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
@@ -94,8 +95,10 @@ function Charts({ statistics, today, chosen, onChoose }: ChartsProps) {
       )}
       {total && <SpendingCard statistics={statistics} currency={total.currency} today={today} />}
       <RunningCosts statistics={statistics} total={total} />
-      {total && <TypesCard types={statistics.types} currency={total.currency} />}
-      {hasTrend && <MileageCard statistics={statistics} />}
+      <Deferred>
+        {total && <TypesCard types={statistics.types} currency={total.currency} />}
+        {hasTrend && <MileageCard statistics={statistics} />}
+      </Deferred>
     </>
   );
 }

@@ -33,7 +33,7 @@ export function PdfPreview({ pdf, onShared, headerAction, children }: PdfPreview
     const { file, about } = pdf;
     const footer = <ShareBar file={file} title={about.title} onShared={onShared} />;
     return (
-      <Screen header={header} footer={footer} scroll={false}>
+      <Screen header={header} footer={footer} layout="fixed">
         <PdfPages uri={file.uri} label={`${about.title} · ${about.subtitle}`} />
         {!!children && <Rule />}
         {!!children && (

@@ -19,6 +19,7 @@ export function SearchScreen() {
   const label = t('search.title');
   return (
     <Screen
+      layout="form"
       header={
         <BarHeader title={label}>
           <View style={styles.box}>

@@ -46,6 +46,7 @@ export function DeleteAllDataScreen() {
 
   return (
     <Screen
+      layout="form"
       header={<BarHeader title={t('settings.erase.title')} />}
       footer={
         <>

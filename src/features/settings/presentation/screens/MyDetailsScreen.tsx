@@ -1,12 +1,8 @@
+import { FormScreen } from '@/components/form/FormScreen';
 import { TextField } from '@/components/form/TextField';
-import { useFormExit } from '@/components/form/useFormExit';
 import { useScreenForm } from '@/components/form/useScreenForm';
 import { AppText } from '@/components/ui/AppText';
-import { BarHeader } from '@/components/ui/BarHeader';
-import { Button } from '@/components/ui/Button';
-import { ProblemBanner } from '@/components/ui/ProblemBanner';
-import { QueryView } from '@/components/ui/QueryView';
-import { Screen } from '@/components/ui/Screen';
+import { WhenLoaded } from '@/components/ui/WhenLoaded';
 import { useLocalizer } from '@/src/infrastructure/localization/useLocalizer';
 
 import { useChangeSettingsMutation, useSettingsQuery } from '../../application/settingsApi';
@@ -14,13 +10,11 @@ import { myDetailsSchema } from '../../domain/myDetails';
 import type { Settings } from '../../domain/Settings';
 
 export function MyDetailsScreen() {
-  const { t } = useLocalizer();
   const query = useSettingsQuery();
-  if (query.data) return <MyDetailsForm {...query.data} />;
   return (
-    <Screen header={<BarHeader title={t('settings.me.title')} />}>
-      <QueryView query={query}>{() => null}</QueryView>
-    </Screen>
+    <WhenLoaded title="settings.me.title" query={query}>
+      {(settings) => <MyDetailsForm {...settings} />}
+    </WhenLoaded>
   );
 }
 
@@ -28,20 +22,10 @@ function MyDetailsForm({ myName, myPhone, myEmail, myAddress }: Settings) {
   const { t } = useLocalizer();
   const [changeSettings] = useChangeSettingsMutation();
   const form = useScreenForm(myDetailsSchema, { myName, myPhone, myEmail, myAddress });
-  const exit = useFormExit(form);
   const { control } = form;
-  const save = () => exit.save((details) => changeSettings(details).unwrap());
 
   return (
-    <Screen
-      header={<BarHeader title={t('settings.me.title')} />}
-      footer={
-        <>
-          <ProblemBanner error={exit.error} />
-          <Button label={t('common.save')} busy={exit.busy} onPress={save} />
-        </>
-      }
-    >
+    <FormScreen title={t('settings.me.title')} form={form} onSave={(details) => changeSettings(details).unwrap()}>
       <AppText variant="note" color="secondary">
         {t('settings.me.explanation')}
       </AppText>
@@ -55,6 +39,6 @@ function MyDetailsForm({ myName, myPhone, myEmail, myAddress }: Settings) {
         hint={t('settings.me.addressHint')}
         keyboard="name"
       />
-    </Screen>
+    </FormScreen>
   );
 }

@@ -1,3 +1,4 @@
+import { Deferred } from '@/components/ui/Deferred';
 import { ListCard } from '@/components/ui/ListCard';
 import { QueryView } from '@/components/ui/QueryView';
 import { Row } from '@/components/ui/Row';
@@ -32,24 +33,26 @@ export function SettingsScreen() {
             <ReminderSettings settings={settings} />
             <GeneralSettings settings={settings} />
             <BackupGroup />
-            <TransferGroup />
-            <RowGroup title={t('settings.groups.support')}>
-              <Row icon="lifebuoy" tone="green" title={t('help.title')} onPress={() => navigation.navigate('Help')} />
-              <Row
-                icon="information"
-                tone="blue"
-                title={t('help.about.title')}
-                onPress={() => navigation.navigate('About')}
-              />
-            </RowGroup>
-            <RowGroup>
-              <Row
-                destructive
-                icon="trash-can"
-                title={t('settings.erase.title')}
-                onPress={() => navigation.navigate('DeleteAllData')}
-              />
-            </RowGroup>
+            <Deferred>
+              <TransferGroup />
+              <RowGroup title={t('settings.groups.support')}>
+                <Row icon="lifebuoy" tone="green" title={t('help.title')} onPress={() => navigation.navigate('Help')} />
+                <Row
+                  icon="information"
+                  tone="blue"
+                  title={t('help.about.title')}
+                  onPress={() => navigation.navigate('About')}
+                />
+              </RowGroup>
+              <RowGroup>
+                <Row
+                  destructive
+                  icon="trash-can"
+                  title={t('settings.erase.title')}
+                  onPress={() => navigation.navigate('DeleteAllData')}
+                />
+              </RowGroup>
+            </Deferred>
           </>
         )}
       </QueryView>

@@ -1,8 +1,9 @@
-import { useRef, useState } from 'react';
+import { Fragment, useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Carousel, type CarouselRef } from 'react-native-reanimated-carousel';
 
 import { Coverable } from '@/components/ui/Coverable';
+import { Deferred } from '@/components/ui/Deferred';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { documentTitle } from '@/src/features/documents/domain/labels';
@@ -60,14 +61,19 @@ export function StopDeck({ papers }: { papers: StopPapers }) {
         loop={false}
         // Without a width it stays invisible until it has measured itself.
         style={[styles.fill, { width }]}
-        renderItem={({ item: card, index, relativeProgress }) => (
-          <Coverable covered={index !== current} style={styles.fill}>
-            <PaperCard
-              card={card}
-              onView={(imageId) => Math.abs(relativeProgress.get()) < SWIPING && setViewed({ card, imageId })}
-            />
-          </Coverable>
-        )}
+        renderItem={({ item: card, index, relativeProgress }) => {
+          const Wrapper = index === 0 ? Fragment : Deferred;
+          return (
+            <Coverable covered={index !== current} style={styles.fill}>
+              <Wrapper>
+                <PaperCard
+                  card={card}
+                  onView={(imageId) => Math.abs(relativeProgress.get()) < SWIPING && setViewed({ card, imageId })}
+                />
+              </Wrapper>
+            </Coverable>
+          );
+        }}
       />
       {viewed && (
         <AttachmentViewer

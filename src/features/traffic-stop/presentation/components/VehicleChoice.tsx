@@ -3,6 +3,7 @@ import { FlatList } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { BarHeader } from '@/components/ui/BarHeader';
 import { ListCard } from '@/components/ui/ListCard';
+import { LIST_VIRTUALIZATION } from '@/components/ui/listVirtualization';
 import { Screen } from '@/components/ui/Screen';
 import { useContentStyle } from '@/components/ui/useContentStyle';
 import { type Vehicle, vehicleTitle } from '@/src/features/vehicles/domain/Vehicle';
@@ -13,8 +14,9 @@ export function VehicleChoice({ vehicles, onChoose }: { vehicles: Vehicle[]; onC
   const { t } = useLocalizer();
   const contentStyle = useContentStyle();
   return (
-    <Screen scroll={false} header={<BarHeader title={t('trafficStop.title')} leading="close" />}>
+    <Screen layout="fixed" header={<BarHeader title={t('trafficStop.title')} leading="close" />}>
       <FlatList
+        {...LIST_VIRTUALIZATION}
         data={vehicles}
         contentContainerStyle={contentStyle}
         ListHeaderComponent={

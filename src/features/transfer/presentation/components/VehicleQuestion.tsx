@@ -6,7 +6,7 @@ import { TextInputBox } from '@/components/form/TextInputBox';
 import { Row } from '@/components/ui/Row';
 import type { RowContentProps } from '@/components/ui/RowContent';
 import { SheetOption } from '@/components/ui/SheetOption';
-import { useVehiclesQuery } from '@/src/features/vehicles/application/vehiclesApi';
+import { useGarageQuery } from '@/src/features/vehicles/application/vehiclesApi';
 import { vehicleTitle } from '@/src/features/vehicles/domain/Vehicle';
 import { VehiclePickerSheet } from '@/src/features/vehicles/presentation/components/VehiclePickerSheet';
 import { vehicleByline, vehicleLook } from '@/src/features/vehicles/presentation/vehicleLook';
@@ -32,7 +32,7 @@ interface VehicleQuestionProps {
 export function VehicleQuestion({ target, plate, mayLeaveOut, onChoose, onTypePlate }: VehicleQuestionProps) {
   const { t } = useLocalizer();
   const today = useToday();
-  const { data: vehicles = [] } = useVehiclesQuery({ withArchived: true });
+  const vehicles = useGarageQuery().data?.vehicles ?? [];
   const [open, setOpen] = useState(false);
   const { found, to, vehicle } = target;
   const name = excerpt(dotted(found.name, found.plate !== found.name && found.plate));

@@ -39,6 +39,7 @@ export function ImportHistoryScreen({ route }: ScreenProps<'ImportHistory'>) {
 
   return (
     <Screen
+      layout="form"
       header={header}
       footer={
         <>

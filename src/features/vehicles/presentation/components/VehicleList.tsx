@@ -1,5 +1,7 @@
 import { FlatList, StyleSheet } from 'react-native';
 
+import { Deferred } from '@/components/ui/Deferred';
+import { LIST_VIRTUALIZATION } from '@/components/ui/listVirtualization';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { useContentStyle } from '@/components/ui/useContentStyle';
 import { BackupNudge } from '@/src/features/backup/presentation/components/BackupNudge';
@@ -29,6 +31,7 @@ export function VehicleList({ vehicles, documents }: Garage) {
 
   return (
     <FlatList
+      {...LIST_VIRTUALIZATION}
       data={active}
       initialNumToRender={4}
       renderItem={({ item }) => <VehicleCard vehicle={item} standings={standings} />}
@@ -47,8 +50,10 @@ export function VehicleList({ vehicles, documents }: Garage) {
       ListFooterComponent={
         <>
           {only && <MissingPapers papers={neededPapers(standings, only.id)} />}
-          {documents.length > 0 && <PinningTip />}
-          <BackupNudge />
+          <Deferred>
+            {documents.length > 0 && <PinningTip />}
+            <BackupNudge />
+          </Deferred>
           <ArchivedVehicles vehicles={vehicles.filter((vehicle) => !isActive(vehicle))} />
         </>
       }

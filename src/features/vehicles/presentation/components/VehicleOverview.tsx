@@ -1,4 +1,5 @@
 import { Banner } from '@/components/ui/Banner';
+import { Deferred } from '@/components/ui/Deferred';
 import { ListCard } from '@/components/ui/ListCard';
 import { PlateBadge } from '@/components/ui/PlateBadge';
 import { Row } from '@/components/ui/Row';
@@ -40,27 +41,29 @@ export function VehicleOverview({ vehicle, documents }: { vehicle: Vehicle; docu
         <CurrentMileage vehicle={vehicle} />
       </ListCard>
       <VehicleDocuments vehicleId={vehicle.id} documents={documents} />
-      <MaintenanceSummary vehicle={vehicle} />
-      <RowGroup title={t('vehicles.selling')}>
-        <Row
-          icon="file-pdf-box"
-          tone="blue"
-          tileSize={40}
-          title={t('vehicles.historyPdf.title')}
-          subtitle={t('vehicles.historyPdf.hint')}
-          onPress={() => navigation.navigate('ServiceHistory', { vehicleId: vehicle.id })}
-        />
-        {isActive(vehicle) && (
+      <Deferred>
+        <MaintenanceSummary vehicle={vehicle} />
+        <RowGroup title={t('vehicles.selling')}>
           <Row
-            icon="archive"
-            tone="gray"
+            icon="file-pdf-box"
+            tone="blue"
             tileSize={40}
-            title={t('vehicles.archive.action')}
-            subtitle={t('vehicles.archive.hint')}
-            onPress={archive}
+            title={t('vehicles.historyPdf.title')}
+            subtitle={t('vehicles.historyPdf.hint')}
+            onPress={() => navigation.navigate('ServiceHistory', { vehicleId: vehicle.id })}
           />
-        )}
-      </RowGroup>
+          {isActive(vehicle) && (
+            <Row
+              icon="archive"
+              tone="gray"
+              tileSize={40}
+              title={t('vehicles.archive.action')}
+              subtitle={t('vehicles.archive.hint')}
+              onPress={archive}
+            />
+          )}
+        </RowGroup>
+      </Deferred>
     </>
   );
 }

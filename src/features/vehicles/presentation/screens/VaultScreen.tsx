@@ -21,7 +21,7 @@ export function VaultScreen() {
 
   return (
     <Screen
-      scroll={!hasVehicles && !query.isLoading}
+      layout={hasVehicles ? 'fixed' : 'scroll'}
       header={
         <TitleHeader
           title={t('shell.tabs.vault')}

@@ -1,5 +1,6 @@
 import { ChoiceField } from '@/components/form/ChoiceField';
 import { TextField } from '@/components/form/TextField';
+import { Deferred } from '@/components/ui/Deferred';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { useLocalizer } from '@/src/infrastructure/localization/useLocalizer';
 
@@ -33,12 +34,14 @@ export function NotesStep({ draft }: DraftProps) {
       />
       <SectionHeading title={t('accidents.notes.police')} />
       <ChoiceField control={control} name="policeAttended" label={t('accidents.notes.attended')} options={yesOrNo} />
-      <TextFields control={control} names={['officerName', 'policeAgency', 'policeReportNo']} />
-      <SectionHeading title={t('accidents.notes.more')} />
-      <VehicleAccounts control={control} />
-      <AnswersFold control={control} label={t('accidents.notes.claim')} names={['claimNo']}>
-        <TextFields control={control} names={['claimNo']} />
-      </AnswersFold>
+      <Deferred>
+        <TextFields control={control} names={['officerName', 'policeAgency', 'policeReportNo']} />
+        <SectionHeading title={t('accidents.notes.more')} />
+        <VehicleAccounts control={control} />
+        <AnswersFold control={control} label={t('accidents.notes.claim')} names={['claimNo']}>
+          <TextFields control={control} names={['claimNo']} />
+        </AnswersFold>
+      </Deferred>
     </>
   );
 }

@@ -2,6 +2,7 @@ import { useState, useSyncExternalStore } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import ReorderableList from 'react-native-reorderable-list';
 
+import { LIST_VIRTUALIZATION } from '@/components/ui/listVirtualization';
 import { useContentStyle } from '@/components/ui/useContentStyle';
 import { ignore } from '@/src/shared/queue';
 
@@ -9,6 +10,9 @@ import type { DraftProps } from '../../props';
 import { DRAG_AFTER_MS, PhotoCard } from './PhotoCard';
 import { PhotoSheet } from './PhotoSheet';
 import { PhotoSources } from './PhotoSources';
+
+/** Spans all 30 rows from either end, so that a dragged row stays mounted during autoscroll. */
+const DRAG_WINDOW_SIZE = 21;
 
 const never = () => ignore;
 
@@ -24,12 +28,13 @@ export function PhotosStep({ draft }: DraftProps) {
   return (
     <>
       <ReorderableList
+        {...LIST_VIRTUALIZATION}
+        windowSize={DRAG_WINDOW_SIZE}
         data={photos}
         keyExtractor={({ id }) => id}
         renderItem={({ item, index }) => <PhotoCard photo={item} number={index + 1} onOpen={setOpenId} />}
         onReorder={({ from, to }) => draft.movePhoto(from, to)}
         panGesture={pan}
-        initialNumToRender={6}
         // The list measures its cards to move them, so the room between them is the cards' own.
         contentContainerStyle={[contentStyle, { gap: 0 }]}
         ListHeaderComponent={<PhotoSources reportId={draft.id} photos={photos} />}

@@ -1,4 +1,5 @@
 import { TextField } from '@/components/form/TextField';
+import { Deferred } from '@/components/ui/Deferred';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { useLocalizer } from '@/src/infrastructure/localization/useLocalizer';
 
@@ -24,15 +25,17 @@ export function SceneStep({ draft }: DraftProps) {
         placeholder={t('accidents.scene.addressExample')}
       />
       <LocationField draft={draft} />
-      <SectionHeading title={t('accidents.scene.vehicles')} />
-      <OwnVehicleFields draft={draft} />
-      <TextField
-        control={control}
-        name="otherVehicleText"
-        multiline
-        label={t('accidents.scene.otherVehicle')}
-        placeholder={t('accidents.scene.otherVehicleExample')}
-      />
+      <Deferred>
+        <SectionHeading title={t('accidents.scene.vehicles')} />
+        <OwnVehicleFields draft={draft} />
+        <TextField
+          control={control}
+          name="otherVehicleText"
+          multiline
+          label={t('accidents.scene.otherVehicle')}
+          placeholder={t('accidents.scene.otherVehicleExample')}
+        />
+      </Deferred>
     </>
   );
 }

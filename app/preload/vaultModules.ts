@@ -1,0 +1,15 @@
+// Metro inlines requires, so calling one of these functions evaluates the module behind its identifier.
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+
+import { vehicles } from '@/src/features/vehicles/data/tables';
+
+import { RootNavigator } from '../navigation/RootNavigator';
+
+/** Drizzle, Reanimated, Gesture Handler and React Navigation: the libraries that the first unlocked screen needs. */
+export const VAULT_MODULES = [
+  () => vehicles,
+  () => KeyboardProvider,
+  () => GestureHandlerRootView,
+  () => RootNavigator,
+];
