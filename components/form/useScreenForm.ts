@@ -1,6 +1,6 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { createFormControl, useForm, type DefaultValues, type FieldValues, type UseFormReturn } from 'react-hook-form';
-import type * as z from 'zod/mini';
+import type { z } from 'zod/v3';
 
 import { useKept } from '@/src/infrastructure/navigation/useRouteMemory';
 
@@ -9,7 +9,7 @@ import { useKept } from '@/src/infrastructure/navigation/useRouteMemory';
  * `initial` is read once, so load the record before mounting the form.
  */
 export function useScreenForm<Input extends FieldValues, Output>(
-  schema: z.ZodMiniType<Output, Input>,
+  schema: z.ZodType<Output, z.ZodTypeDef, Input>,
   initial: NoInfer<Input>,
 ): UseFormReturn<Input, unknown, Output> {
   const resolver = standardSchemaResolver<Input, unknown, Output>(schema);

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import type { StringKey } from '@/src/infrastructure/localization/keys';
 
@@ -24,16 +24,16 @@ export function readMessage(text = ''): Problem {
 /** Trimmed text, which may be empty. */
 export function optionalText(limit: TextLimit = 'line') {
   const count = TEXT_LIMITS[limit];
-  return z.string().check(z.trim(), z.maxLength(count, message('common.field.tooLong', { count })));
+  return z.string().trim().max(count, message('common.field.tooLong', { count }));
 }
 
 export const requiredText = (limit: TextLimit = 'line', whenEmpty: StringKey = 'common.field.required') =>
-  optionalText(limit).check(z.minLength(1, message(whenEmpty)));
+  optionalText(limit).min(1, message(whenEmpty));
 
-const day = (otherwise: StringKey) => z.string(message(otherwise)).check(z.refine(isDay, message(otherwise)));
+const day = (otherwise: StringKey) => z.string({ message: message(otherwise) }).refine(isDay, message(otherwise));
 
 export const optionalDay = () => z.nullable(day('common.field.dayRequired'));
 
 /** Takes a form's `Day | null` and gives a `Day`. */
 export const requiredDay = (whenEmpty: StringKey = 'common.field.dayRequired') =>
-  z.pipe(z.nullable(z.string()), day(whenEmpty));
+  z.nullable(z.string()).pipe(day(whenEmpty));

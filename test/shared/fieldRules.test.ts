@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { createLocalizer } from '@/src/infrastructure/localization/createLocalizer';
 import { optionalDay, optionalText, readMessage, requiredDay, requiredText } from '@/src/shared/fieldRules';

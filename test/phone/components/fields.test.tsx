@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { useForm } from 'react-hook-form';
 import { AccessibilityInfo } from 'react-native';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { DayField } from '@/components/form/DayField';
 import { TextField } from '@/components/form/TextField';

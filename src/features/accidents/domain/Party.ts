@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { impactPointsSchema } from '@/src/features/diagrams/domain/ImpactPoint';
 import { optionalText } from '@/src/shared/fieldRules';

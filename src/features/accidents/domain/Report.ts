@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { sketchSchema } from '@/src/features/diagrams/domain/Sketch';
 import type { StoredImage } from '@/src/features/images/domain/StoredImage';
@@ -68,7 +68,7 @@ export const photoLabelSchema = z.object({
   shot: z.nullable(z.enum(SHOTS)),
 });
 
-export const contentSchema = z.extend(detailsSchema, {
+export const contentSchema = detailsSchema.extend({
   /** `drivers[i]` is vehicle i + 1 of the sketch. */
   drivers: z.array(partySchema),
   witnesses: z.array(partySchema),

@@ -1,4 +1,4 @@
-import type * as z from 'zod/mini';
+import type { z } from 'zod/v3';
 
 import { fieldsOf } from './fieldsOf';
 import { PARTY_KINDS, PARTY_LISTS, partySchema, type Party, type PartyList } from './Party';
@@ -29,7 +29,7 @@ export interface DraftChanges {
   refused: number;
 }
 
-const RULES: Record<DraftRow['table'], Record<string, z.ZodMiniType>> = {
+const RULES: Record<DraftRow['table'], Record<string, z.ZodType>> = {
   details: detailsSchema.shape,
   sketch: { drawing: contentSchema.shape.sketch },
   party: partySchema.shape,

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { type StoredImage, variantsOf } from '@/src/features/images/domain/StoredImage';
 import { formatVersion } from '@/src/infrastructure/database/migrate';
@@ -16,7 +16,7 @@ const CREATE_BACKUP_TABLES = `
   CREATE TABLE backup_info (format_version integer NOT NULL, made_at text NOT NULL);
   CREATE TABLE backup_files (image_id text NOT NULL, variant text NOT NULL, content blob, PRIMARY KEY (image_id, variant));`;
 
-const infoSchema = z.object({ version: z.int().check(z.positive()), madeAt: z.iso.datetime() });
+const infoSchema = z.object({ version: z.number().int().positive(), madeAt: z.string().datetime() });
 
 export async function createBackupTables(vault: SqlConnection, backup: SqlConnection, madeAt: Date): Promise<void> {
   const version = await formatVersion(vault);

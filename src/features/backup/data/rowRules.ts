@@ -2,7 +2,7 @@ import { toSnakeCase } from 'drizzle-orm/casing';
 import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 import { getTableName } from 'drizzle-orm/table';
 import { getTableColumns } from 'drizzle-orm/utils';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import * as accidents from '@/src/features/accidents/data/tables';
 import { MANEUVERS } from '@/src/features/accidents/domain/choices';
@@ -21,24 +21,22 @@ import type { TableShape } from './survey';
 
 // These rules hold a row to what the screens rely on, not to what a form accepts today, since that can change.
 
-function jsonOf(schema: z.ZodMiniType) {
-  return z.string().check(
-    z.refine((text) => {
-      try {
-        return schema.safeParse(JSON.parse(text)).success;
-      } catch {
-        return false;
-      }
-    }),
-  );
+function jsonOf(schema: z.ZodType) {
+  return z.string().refine((text) => {
+    try {
+      return schema.safeParse(JSON.parse(text)).success;
+    } catch {
+      return false;
+    }
+  });
 }
 
 const impacts = jsonOf(impactPointsSchema);
 const maneuvers = jsonOf(z.array(z.enum(MANEUVERS)));
 
-export const COLUMN_RULES: Record<string, z.ZodMiniType> = {
+export const COLUMN_RULES: Record<string, z.ZodType> = {
   // It becomes a file's name.
-  'images.id': z.string().check(z.regex(/^[a-z\d-]{1,64}$/)),
+  'images.id': z.string().regex(/^[a-z\d-]{1,64}$/),
   'parties.impacts': impacts,
   'parties.maneuvers': maneuvers,
   'reports.own_impacts': impacts,
@@ -57,22 +55,22 @@ const WHOLE_ROW_RULES: Record<string, (row: Row) => boolean> = {
   services: costHasCurrency,
 };
 
-function ruleByKind(name: string, { dataType, enumValues }: SQLiteColumn): z.ZodMiniType {
-  if (dataType === 'boolean') return z.literal([0, 1]);
-  if (dataType === 'number') return z.number();
-  if (enumValues?.length) return z.enum(enumValues);
-  if (name === 'date' || name.endsWith('_on')) return z.string().check(z.refine(isDay));
-  return name.endsWith('_at') ? z.iso.datetime({ offset: true }) : z.string();
+function ruleByKind(name: string, { dataType, enumValues }: SQLiteColumn): z.ZodType {
+  if (dataType === 'boolean') return z.union([z.literal(0), z.literal(1)]);
+  if (dataType === 'number') return z.number().finite();
+  if (enumValues?.length) return z.string().refine((value) => enumValues.includes(value));
+  if (name === 'date' || name.endsWith('_on')) return z.string().refine(isDay);
+  return name.endsWith('_at') ? z.string().datetime({ offset: true }) : z.string();
 }
 
-function rowRule(table: SQLiteTable): [string, z.ZodMiniType] {
+function rowRule(table: SQLiteTable): [string, z.ZodType] {
   const tableName = getTableName(table);
   const shape = Object.entries(getTableColumns(table)).map(([key, column]) => {
     const name = toSnakeCase(key);
     const rule = COLUMN_RULES[`${tableName}.${name}`] ?? ruleByKind(name, column);
     return [name, column.notNull ? rule : z.nullable(rule)] as const;
   });
-  return [tableName, z.object(Object.fromEntries(shape)).check(z.refine(WHOLE_ROW_RULES[tableName] ?? (() => true)))];
+  return [tableName, z.object(Object.fromEntries(shape)).refine(WHOLE_ROW_RULES[tableName] ?? (() => true))];
 }
 
 export const ROW_RULES = new Map(

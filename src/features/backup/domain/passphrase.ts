@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { message, TEXT_LIMITS } from '@/src/shared/fieldRules';
 
@@ -20,30 +20,27 @@ const inGroups = (letters: string) => letters.replace(/.{4}(?!$)/g, '$&-');
 export const suggestPassphrase = (random: Uint8Array): string =>
   inGroups(Array.from(random, (byte) => ALPHABET[byte % ALPHABET.length]).join(''));
 
-const typed = () => z.string().check(z.normalize('NFC'));
+const normalizedText = z.string().transform((text) => text.normalize('NFC'));
 
 export const newPassphraseSchema = z
   .object({
-    passphrase: typed().check(
-      z.refine(
+    passphrase: normalizedText
+      .refine(
         (text) => [...text].length >= SHORTEST_PASSPHRASE,
         message('backup.passphrase.tooShort', { count: SHORTEST_PASSPHRASE }),
-      ),
-      z.maxLength(TEXT_LIMITS.line, message('common.field.tooLong', { count: TEXT_LIMITS.line })),
-      z.refine((text) => text === text.trim(), message('backup.passphrase.outerSpace')),
-      z.refine((text) => !NO_KEY.test(text), message('backup.passphrase.unusable')),
-    ),
-    repeated: typed(),
+      )
+      .refine((text) => text.length <= TEXT_LIMITS.line, message('common.field.tooLong', { count: TEXT_LIMITS.line }))
+      .refine((text) => text === text.trim(), message('backup.passphrase.outerSpace'))
+      .refine((text) => !NO_KEY.test(text), message('backup.passphrase.unusable')),
+    repeated: normalizedText,
   })
-  .check(
-    z.refine(({ passphrase, repeated }) => passphrase === repeated, {
-      path: ['repeated'],
-      message: message('backup.passphrase.different'),
-    }),
-  );
+  .refine(({ passphrase, repeated }) => passphrase === repeated, {
+    path: ['repeated'],
+    message: message('backup.passphrase.different'),
+  });
 
 export const knownPassphraseSchema = z.object({
-  passphrase: z.string().check(z.minLength(1, message('backup.passphrase.missing'))),
+  passphrase: z.string().min(1, message('backup.passphrase.missing')),
 });
 
 /** What may have been meant, likeliest first: keyboards add spaces and curl quotes, and people regroup a code. */

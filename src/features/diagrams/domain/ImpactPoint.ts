@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 /** In reading order, on a car seen from above with its nose up. */
 export const impactPoints = [

@@ -1,19 +1,19 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 export const roads = ['straight', 'junction', 'roundabout'] as const;
 
 /** The side of the square that all of a sketch's coordinates lie in. */
 export const SKETCH_SIZE = 320;
 
-const pointSchema = z.tuple([z.number(), z.number()]);
+const pointSchema = z.tuple([z.number().finite(), z.number().finite()]);
 
 const carSchema = z.object({
   /** 0 is the driver's own vehicle; the other drivers' follow in the report's order. */
-  vehicle: z.number(),
-  x: z.number(),
-  y: z.number(),
+  vehicle: z.number().finite(),
+  x: z.number().finite(),
+  y: z.number().finite(),
   /** Degrees clockwise from nose up. */
-  heading: z.number(),
+  heading: z.number().finite(),
 });
 
 export const sketchSchema = z.object({

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { imageList, type SlotImage } from '@/src/features/images/domain/slots';
 import type { StringKey } from '@/src/infrastructure/localization/keys';
@@ -17,8 +17,7 @@ export interface DocumentInput extends DocumentDetails {
 
 const inOrder = (earlier: Day | null | undefined, later: Day | null) => !earlier || !later || earlier <= later;
 
-const rule = (field: keyof DocumentInput, otherwise: StringKey, holds: (values: DocumentInput) => boolean) =>
-  z.refine<DocumentInput>(holds, { path: [field], error: message(otherwise) });
+const createFieldError = (field: keyof DocumentInput, key: StringKey) => ({ path: [field], message: message(key) });
 
 /** `previous` is the document that this one renews. */
 export const documentSchema = (previous?: Pick<DocumentDetails, 'startsOn' | 'issuedOn' | 'expiresOn'>) =>
@@ -37,29 +36,35 @@ export const documentSchema = (previous?: Pick<DocumentDetails, 'startsOn' | 'is
       remindEnabled: z.boolean(),
       remindLeadDays: z.number(),
     })
-    .check(
-      rule(
-        'number',
-        'documents.form.licenseNeeds',
-        ({ type, number, images }) => type !== 'license' || !!number || images.some(({ side }) => side === 'front'),
-      ),
-      rule('title', 'documents.form.titleRequired', ({ type, title }) => type !== 'other' || !!title),
-      // A blank record would turn a "Missing" chip into "Valid".
-      rule(
-        'number',
-        'documents.form.blank',
-        ({ type, number, issuer, claimsPhone, issuedOn, startsOn, expiresOn, images }) =>
-          type === 'license' ||
-          type === 'other' ||
-          [number, issuer, claimsPhone, issuedOn, startsOn, expiresOn, ...images].some(Boolean),
-      ),
-      rule('expiresOn', 'documents.form.expiresBeforeIssue', ({ issuedOn, expiresOn }) => inOrder(issuedOn, expiresOn)),
-      rule('expiresOn', 'documents.form.expiresBeforeStart', ({ startsOn, expiresOn }) => inOrder(startsOn, expiresOn)),
-      // A renewal that never expires would silence every later warning.
-      rule('expiresOn', 'documents.form.renewalNeedsExpiry', ({ expiresOn }) => !previous?.expiresOn || !!expiresOn),
-      rule('startsOn', 'documents.form.startsTooEarly', ({ startsOn }) =>
-        inOrder(previous?.startsOn ?? previous?.issuedOn, startsOn),
-      ),
+    .refine(
+      ({ type, number, images }) => type !== 'license' || !!number || images.some(({ side }) => side === 'front'),
+      createFieldError('number', 'documents.form.licenseNeeds'),
+    )
+    .refine(({ type, title }) => type !== 'other' || !!title, createFieldError('title', 'documents.form.titleRequired'))
+    // A blank record would turn a "Missing" chip into "Valid".
+    .refine(
+      ({ type, number, issuer, claimsPhone, issuedOn, startsOn, expiresOn, images }) =>
+        type === 'license' ||
+        type === 'other' ||
+        [number, issuer, claimsPhone, issuedOn, startsOn, expiresOn, ...images].some(Boolean),
+      createFieldError('number', 'documents.form.blank'),
+    )
+    .refine(
+      ({ issuedOn, expiresOn }) => inOrder(issuedOn, expiresOn),
+      createFieldError('expiresOn', 'documents.form.expiresBeforeIssue'),
+    )
+    .refine(
+      ({ startsOn, expiresOn }) => inOrder(startsOn, expiresOn),
+      createFieldError('expiresOn', 'documents.form.expiresBeforeStart'),
+    )
+    // A renewal that never expires would silence every later warning.
+    .refine(
+      ({ expiresOn }) => !previous?.expiresOn || !!expiresOn,
+      createFieldError('expiresOn', 'documents.form.renewalNeedsExpiry'),
+    )
+    .refine(
+      ({ startsOn }) => inOrder(previous?.startsOn ?? previous?.issuedOn, startsOn),
+      createFieldError('startsOn', 'documents.form.startsTooEarly'),
     );
 
 /** The fields that a type does not show. They are emptied, so that nothing unseen is saved. */

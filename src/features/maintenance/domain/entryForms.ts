@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { imageList } from '@/src/features/images/domain/slots';
 import type { Day } from '@/src/shared/day';
@@ -22,7 +22,7 @@ export const MAX_RECEIPTS = 4;
 
 /** The saved day stays allowed: after a flight to the west it can be tomorrow. */
 export const pastDay = (today: Day, saved?: Day) =>
-  requiredDay().check(z.refine((day) => day <= today || day === saved, message('maintenance.errors.futureDay')));
+  requiredDay().refine((day) => day <= today || day === saved, message('maintenance.errors.futureDay'));
 
 export const serviceTypeText = () => requiredText('line', 'maintenance.errors.serviceType');
 

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import type { StringKey } from '@/src/infrastructure/localization/keys';
 import { currencyNamed } from '@/src/shared/currencies';
@@ -13,17 +13,14 @@ export type Refuse = (key: StringKey, part?: string) => never;
 
 /** A field, or a group of fields, whose text becomes a value. */
 export const readWith = <Input, Value>(
-  texts: z.ZodMiniType<Input, Input>,
+  texts: z.ZodType<Input, z.ZodTypeDef, Input>,
   read: (input: Input, refuse: Refuse) => Value,
 ) =>
-  z.pipe(
-    texts,
-    z.transform((input: Input, { issues }) =>
-      read(input, (key, part) => {
-        issues.push({ code: 'custom', input, message: message(key), path: part ? [part] : [] });
-        return z.NEVER;
-      }),
-    ),
+  texts.transform((input, context) =>
+    read(input, (key, part) => {
+      context.addIssue({ code: 'custom', message: message(key), path: part ? [part] : [], fatal: true });
+      return z.NEVER;
+    }),
   );
 
 interface WholeNumberRule {

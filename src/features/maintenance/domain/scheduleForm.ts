@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { MAX_ODOMETER } from '@/src/shared/distance';
 import { message } from '@/src/shared/fieldRules';
@@ -15,8 +15,9 @@ const sameJobs = (a: string, b: string) => String(jobsOf(a).sort()) === String(j
 export const scheduleSchema = ({ today, unit }: FormSetting, saved: Schedule | null, otherTypes: string[]) =>
   z
     .object({
-      serviceType: serviceTypeText().check(
-        z.refine((type) => !otherTypes.some((other) => sameJobs(type, other)), message('maintenance.errors.scheduled')),
+      serviceType: serviceTypeText().refine(
+        (type) => !otherTypes.some((other) => sameJobs(type, other)),
+        message('maintenance.errors.scheduled'),
       ),
       everyDistance: wholeNumber({ min: 1, max: MAX_ODOMETER, unit }),
       everyMonths: wholeNumber({ min: 1, max: MAX_MONTHS }),
@@ -24,12 +25,10 @@ export const scheduleSchema = ({ today, unit }: FormSetting, saved: Schedule | n
       startedOn: pastDay(today, saved?.startedOn),
       startOdometer: wholeNumber({ min: 0, max: MAX_ODOMETER, unit }),
     })
-    .check(
-      z.refine(({ everyDistance, everyMonths }) => everyDistance !== null || everyMonths !== null, {
-        error: message('maintenance.errors.interval'),
-        path: ['everyDistance'],
-      }),
-    );
+    .refine(({ everyDistance, everyMonths }) => everyDistance !== null || everyMonths !== null, {
+      message: message('maintenance.errors.interval'),
+      path: ['everyDistance'],
+    });
 
 export const scheduleTexts = ({ today }: FormSetting, saved: Schedule | null, mileage: number | null) => ({
   serviceType: saved?.serviceType ?? '',

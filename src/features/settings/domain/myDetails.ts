@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { message, optionalText } from '@/src/shared/fieldRules';
 
@@ -7,6 +7,6 @@ const looksLikeEmail = (text: string) => !text || /^[^\s@]+@[^\s@]+\.[^\s@]+$/.t
 export const myDetailsSchema = z.object({
   myName: optionalText(),
   myPhone: optionalText(),
-  myEmail: optionalText().check(z.refine(looksLikeEmail, message('settings.me.emailInvalid'))),
+  myEmail: optionalText().refine(looksLikeEmail, message('settings.me.emailInvalid')),
   myAddress: optionalText(),
 });

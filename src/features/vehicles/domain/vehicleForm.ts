@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { cleanVin } from '@/src/features/scanning/domain/vin';
 import type { Day } from '@/src/shared/day';
@@ -13,23 +13,21 @@ function modelYear(today: Day) {
   const last = Number(today.slice(0, 4)) + 1;
   const fits = (text: string) => /^\d{4}$/.test(text) && Number(text) >= FIRST_YEAR && Number(text) <= last;
   const outOfRange = message('vehicles.form.yearRange', { first: String(FIRST_YEAR), last: String(last) });
-  return z.pipe(
-    z.string().check(
-      z.trim(),
-      z.refine((text) => text === '' || fits(text), outOfRange),
-    ),
-    z.transform((text) => (text === '' ? null : Number(text))),
-  );
+  return z
+    .string()
+    .trim()
+    .refine((text) => text === '' || fits(text), outOfRange)
+    .transform((text) => (text === '' ? null : Number(text)));
 }
 
 export const vehicleSchema = (today: Day) =>
   z.object({
-    plate: requiredText('nickname', 'vehicles.form.plateRequired').check(z.toUpperCase()),
+    plate: requiredText('nickname', 'vehicles.form.plateRequired').toUpperCase(),
     nickname: optionalText('nickname'),
     make: optionalText(),
     model: optionalText(),
     year: modelYear(today),
-    vin: optionalText().check(z.overwrite(cleanVin)),
+    vin: optionalText().transform(cleanVin),
     unit: z.enum(DISTANCE_UNITS),
   });
 

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { type UseFormReturn, useWatch } from 'react-hook-form';
-import type * as z from 'zod/mini';
+import type { z } from 'zod/v3';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';

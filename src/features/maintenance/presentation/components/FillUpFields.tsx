@@ -1,5 +1,5 @@
 import { type Control, useWatch } from 'react-hook-form';
-import type * as z from 'zod/mini';
+import type { z } from 'zod/v3';
 
 import { SegmentedField } from '@/components/form/SegmentedField';
 import { TextField } from '@/components/form/TextField';

@@ -1,5 +1,5 @@
 import { type Control, useFormState, useWatch } from 'react-hook-form';
-import type * as z from 'zod/mini';
+import type { z } from 'zod/v3';
 
 import { DayField } from '@/components/form/DayField';
 import { FieldRow } from '@/components/form/FieldRow';
