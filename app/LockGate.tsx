@@ -2,7 +2,6 @@ import { hideAsync } from 'expo-splash-screen';
 import { useEffect, useState, useSyncExternalStore } from 'react';
 
 import { createLock } from '@/src/features/lock/application/Lock';
-import { BrandPage } from '@/src/features/lock/presentation/components/BrandPage';
 import { LockContext } from '@/src/features/lock/presentation/hooks/useLock';
 import { LockScreen } from '@/src/features/lock/presentation/screens/LockScreen';
 import { useDevice } from '@/src/infrastructure/device/DeviceContext';
@@ -24,8 +23,8 @@ export function LockGate() {
 
   return (
     <LockContext value={lock}>
-      {!unlocked && <LockScreen />}
-      {code ? <code.VaultRoot unlocked={unlocked} /> : unlocked && <BrandPage />}
+      {(!unlocked || !code) && <LockScreen />}
+      {code && <code.VaultRoot unlocked={unlocked} />}
     </LockContext>
   );
 }

@@ -6,10 +6,11 @@ import { vehicles } from '@/src/features/vehicles/data/tables';
 
 import { RootNavigator } from '../navigation/RootNavigator';
 
-/** Drizzle, Reanimated, Gesture Handler and React Navigation: the libraries that the first unlocked screen needs. */
+/** What the first unlocked screen needs: Drizzle, Reanimated, Gesture Handler, React Navigation and the ICU data. */
 export const VAULT_MODULES = [
   () => vehicles,
   () => KeyboardProvider,
   () => GestureHandlerRootView,
   () => RootNavigator,
+  () => new Intl.DateTimeFormat(),
 ];

@@ -1,3 +1,5 @@
+import { useDeferredValue } from 'react';
+
 import { ListCard } from '@/components/ui/ListCard';
 import { vehicleTitle, type Vehicle } from '@/src/features/vehicles/domain/Vehicle';
 import { useLocalizer } from '@/src/infrastructure/localization/useLocalizer';
@@ -22,12 +24,14 @@ export function ExpiryCard({ standings, vehicles }: { standings: Standing[]; veh
   const localizer = useLocalizer();
   const today = useToday();
   const navigation = useAppNavigation();
+  // The first Intl.DateTimeFormat loads the ICU data, so the date is formatted after the Vault's first paint.
+  const isDateShown = useDeferredValue(true, false);
   const ownerOf = ({ current }: Standing) => vehicles.find(({ id }) => id === current.vehicleId);
   const urgent = mostUrgent(standings.filter((standing) => standing.current.type === 'license' || ownerOf(standing)));
   if (!urgent?.lastCovering.expiresOn) return null;
 
   const owner = ownerOf(urgent);
-  const date = localizer.format.day(urgent.lastCovering.expiresOn);
+  const date = isDateShown ? localizer.format.day(urgent.lastCovering.expiresOn) : ' ';
   return (
     <ListCard
       {...LOOKS[urgent.status]}
