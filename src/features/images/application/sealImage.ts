@@ -11,7 +11,7 @@ import {
   megapixels,
   needsReducedDecoding,
   PRINT_COPY_BYTES,
-  PRINT_COPY_STEPS,
+  selectPrintEncodings,
   shrinkToFit,
   THUMBNAIL,
   UNSHRUNK_QUALITY,
@@ -95,7 +95,7 @@ export async function sealImage(
 
     let smallest = full;
     if (printCopy) {
-      for (const step of PRINT_COPY_STEPS[format]) {
+      for (const step of selectPrintEncodings(format, full.bytes.length)) {
         if (smallest.bytes.length > PRINT_COPY_BYTES) smallest = await render(smallest.bitmap, step);
       }
       await vault.files.write(id, 'print', smallest.bytes);

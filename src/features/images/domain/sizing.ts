@@ -17,19 +17,26 @@ export const UNSHRUNK_QUALITY = 0.9;
 /** Thirty copies of this size keep a report under 7 MB, which any mail service takes. */
 export const PRINT_COPY_BYTES = 215_000;
 
-/** Tried in turn until the copy is small enough. PNG ignores quality, and stops while print is still legible. */
-export const PRINT_COPY_STEPS: Record<'jpeg' | 'png', Encoding[]> = {
+/** `sizeRatio` estimates an encoding's byte size relative to `FULL`. PNG ignores `quality`. */
+const PRINT_ENCODINGS: Record<'jpeg' | 'png', (Encoding & { sizeRatio: number })[]> = {
   jpeg: [
-    { longestSide: 1200, quality: 0.65 },
-    { longestSide: 1200, quality: 0.45 },
-    { longestSide: 1000, quality: 0.45 },
-    { longestSide: 800, quality: 0.4 },
+    { longestSide: 1200, quality: 0.65, sizeRatio: 0.42 },
+    { longestSide: 1200, quality: 0.45, sizeRatio: 0.31 },
+    { longestSide: 1000, quality: 0.45, sizeRatio: 0.22 },
+    { longestSide: 800, quality: 0.4, sizeRatio: 0.14 },
   ],
   png: [
-    { longestSide: 1200, quality: 1 },
-    { longestSide: 800, quality: 1 },
+    { longestSide: 1200, quality: 1, sizeRatio: 0.56 },
+    { longestSide: 800, quality: 1, sizeRatio: 0.25 },
   ],
 };
+
+/** Returns the encodings to try in order: those estimated to fit `PRINT_COPY_BYTES`, and always the smallest. */
+export function selectPrintEncodings(format: 'jpeg' | 'png', fullByteSize: number): Encoding[] {
+  const encodings = PRINT_ENCODINGS[format];
+  const candidates = encodings.filter(({ sizeRatio }) => fullByteSize * sizeRatio <= PRINT_COPY_BYTES);
+  return candidates.length > 0 ? candidates : encodings.slice(-1);
+}
 
 /** A 200 MP phone makes files of up to about 80 MB. */
 export const MAX_IMAGE_MEGABYTES = 150;
