@@ -1,14 +1,17 @@
 /** Runs in the page: does what a phone's font size setting does, which react-native-web lacks. */
 export function scaleText(scale) {
-  function capOf(element) {
+  /** Reads the scaling props from the component fibers between `element` and its parent DOM element. */
+  function getMaxScale(element) {
     const fiber = element[Object.keys(element).find((key) => key.startsWith('__reactFiber'))];
-    const owners = [fiber.return, fiber.return.return, fiber.return.return.return].map((owner) => owner.memoizedProps);
-    if (owners.some((props) => props?.allowFontScaling === false)) return 1;
-    return owners.find((props) => props?.maxFontSizeMultiplier)?.maxFontSizeMultiplier ?? Infinity;
+    for (let parent = fiber.return; typeof parent.type !== 'string'; parent = parent.return) {
+      if (parent.memoizedProps?.allowFontScaling === false) return 1;
+      if (parent.memoizedProps?.maxFontSizeMultiplier) return parent.memoizedProps.maxFontSizeMultiplier;
+    }
+    return Infinity;
   }
 
   const texts = [...document.querySelectorAll('#root [dir=auto]')].map((element) => {
-    const factor = Math.min(scale, capOf(element));
+    const factor = Math.min(scale, getMaxScale(element));
     const { fontSize, lineHeight } = getComputedStyle(element);
     return [
       element,
