@@ -40,6 +40,7 @@ const useStyles = makeStyles(({ colors, spacing, radii, sizes }) => ({
     justifyContent: 'center',
     gap: 6,
     paddingHorizontal: 14,
+    paddingVertical: spacing.xs,
     borderRadius: radii.sheet,
     borderWidth: 1,
     borderColor: colors.border,

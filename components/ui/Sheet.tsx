@@ -36,7 +36,7 @@ export function Sheet({ visible, title, onClose, footer, children }: SheetProps)
       >
         {children}
       </ScrollView>
-      {!!footer && <View style={styles.content}>{footer}</View>}
+      {!!footer && <View style={[styles.content, styles.footer]}>{footer}</View>}
     </Overlay>
   );
 }
@@ -45,4 +45,5 @@ const useStyles = makeStyles(({ spacing }) => ({
   header: { flexDirection: 'row', alignItems: 'center', paddingLeft: spacing.gutter, paddingRight: spacing.xs },
   title: { flex: 1, paddingVertical: spacing.sm },
   content: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingBottom: spacing.lg },
+  footer: { paddingTop: spacing.sm },
 }));

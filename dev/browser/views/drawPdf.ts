@@ -3,7 +3,8 @@ import type * as PdfJs from 'pdfjs-dist';
 import { importPackage, packageUrl } from '../host';
 import { files } from '../storage';
 
-const PAGE_PIXELS = 1100;
+/** Twice the CSS width on a phone: Chromium's canvas scaling aliases text at higher ratios. */
+const PAGE_PIXELS = 740 * devicePixelRatio;
 
 /** Draws the pages one by one, until `signal` aborts. Rejects a damaged or locked file. */
 export async function drawPdf(uri: string, signal: AbortSignal, onPage: (page: HTMLCanvasElement) => void) {

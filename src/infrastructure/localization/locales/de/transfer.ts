@@ -34,7 +34,7 @@ export const transfer: Strings['transfer'] = {
     appsHow: 'Die CSV-Datei aus Fuelio, Drivvo, fuelly.com, LubeLogger oder Glovekeep.',
     own: 'Deine eigene Tabelle',
     ownHow: 'Eine Zeile je Eintrag, mit Datum. Speichere sie als CSV UTF-8.',
-    private: 'Die Datei wird nur auf diesem Handy gelesen.',
+    private: 'Die Datei wird nur auf diesem Telefon gelesen.',
     choose: 'Datei wählen',
   },
   work: {
@@ -171,7 +171,7 @@ export const transfer: Strings['transfer'] = {
   problems: {
     tooLarge: 'Diese Datei ist größer als %{limit} MB. Teile sie in kleinere Dateien auf.',
     notUtf8: 'Diese Datei ist kein UTF-8-Text. Öffne sie in einer Tabellen-App und speichere sie als CSV UTF-8.',
-    unreadable: 'Die Datei ließ sich nicht lesen. Speichere sie auf diesem Handy und versuche es erneut.',
+    unreadable: 'Die Datei ließ sich nicht lesen. Speichere sie auf diesem Telefon und versuche es erneut.',
     empty: 'Diese Datei hat keine Einträge. Exportiere sie erneut.',
     noHistory: 'In dieser Datei steht kein Datum. Wähle eine Datei als CSV UTF-8 mit einem Datum in jeder Zeile.',
     openQuote: 'In Zeile %{row} wird ein Anführungszeichen nicht geschlossen. Korrigiere es und versuche es erneut.',

@@ -27,7 +27,7 @@ export const vehicles: Strings['vehicles'] = {
   empty: {
     title: 'Deine Papiere, immer dabei',
     allArchived: 'Kein Fahrzeug in Gebrauch',
-    message: 'Bewahre Führerschein, Zulassung und Versicherung hier auf, verschlüsselt auf diesem Handy.',
+    message: 'Bewahre Führerschein, Zulassung und Versicherung hier auf, verschlüsselt auf diesem Telefon.',
     action: 'Erstes Fahrzeug hinzufügen',
   },
   form: {
