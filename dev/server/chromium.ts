@@ -1,7 +1,8 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 
-const COMMANDS = ['chromium', 'chromium-browser', 'google-chrome', 'chrome.exe'];
+// The headless shell comes first because it opens a browser context faster.
+const COMMANDS = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome', 'chrome.exe'];
 const MAC_CHROMIUM = '/Applications/Chromium.app/Contents/MacOS/Chromium';
 
 /** Playwright's launch options for `CHROMIUM_PATH`, else a Chromium on `PATH`, else an installed Chrome. */

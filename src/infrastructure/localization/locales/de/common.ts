@@ -4,7 +4,6 @@ export const common: Strings['common'] = {
   save: 'Speichern',
   cancel: 'Abbrechen',
   delete: 'Löschen',
-  edit: 'Bearbeiten',
   remove: 'Entfernen',
   back: 'Zurück',
   next: 'Weiter',

@@ -2,7 +2,6 @@ export const common = {
   save: 'Save',
   cancel: 'Cancel',
   delete: 'Delete',
-  edit: 'Edit',
   remove: 'Remove',
   back: 'Back',
   next: 'Next',

@@ -4,7 +4,6 @@ export const common: Strings['common'] = {
   save: 'Guardar',
   cancel: 'Cancelar',
   delete: 'Eliminar',
-  edit: 'Editar',
   remove: 'Quitar',
   back: 'Atrás',
   next: 'Siguiente',

@@ -4,7 +4,6 @@ export const common: Strings['common'] = {
   save: 'Kaydet',
   cancel: 'Vazgeç',
   delete: 'Sil',
-  edit: 'Düzenle',
   remove: 'Kaldır',
   back: 'Geri',
   next: 'İleri',
