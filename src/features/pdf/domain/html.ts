@@ -1,9 +1,14 @@
 /** What the `html` tag made. Only that tag can make one, so typed text can never pass for markup. */
 class Markup {
-  constructor(private readonly source: string) {}
+  /** `chunks` are joined only in `toString`, so that nesting does not copy megabytes of image data at each level. */
+  constructor(private readonly chunks: string[]) {}
+
+  toChunks() {
+    return this.chunks;
+  }
 
   toString() {
-    return this.source;
+    return this.chunks.join('');
   }
 }
 
@@ -14,15 +19,15 @@ export type Content = Markup | string | number | false | null | undefined | Cont
 
 const escapeText = (text: string) => text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
 
-function render(content: Content): string {
-  if (content instanceof Markup) return content.toString();
-  if (Array.isArray(content)) return content.map(render).join('');
-  return content || content === 0 ? escapeText(String(content)) : '';
+function renderChunks(content: Content): string[] {
+  if (content instanceof Markup) return content.toChunks();
+  if (Array.isArray(content)) return content.flatMap(renderChunks);
+  return content || content === 0 ? [escapeText(String(content))] : [];
 }
 
 /** Escapes every value that it did not make itself. Attributes must be quoted. */
 export function html(parts: TemplateStringsArray, ...values: Content[]): Markup {
-  return new Markup(parts.map((part, index) => part + render(values[index])).join(''));
+  return new Markup(parts.flatMap((part, index) => [part, ...renderChunks(values[index])]));
 }
 
 /** For the app's own styles. Text goes into them only through `cssString`. */
@@ -30,5 +35,5 @@ export const css = html;
 
 export function cssString(text: string): Markup {
   const escaped = Array.from(text, (character) => `\\${character.codePointAt(0)?.toString(16)} `);
-  return new Markup(`"${escaped.join('')}"`);
+  return new Markup([`"${escaped.join('')}"`]);
 }
