@@ -1,6 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
+import { Deferred } from '@/components/ui/Deferred';
 import type { StackParams } from '@/src/infrastructure/navigation/routes';
 import { useRouteMemory } from '@/src/infrastructure/navigation/useRouteMemory';
 import { navigationTheme } from '@/src/infrastructure/theme/navigationTheme';
@@ -28,7 +29,9 @@ export function RootNavigator() {
           <Stack.Screen key={name} name={name} getComponent={load} options={{ gestureEnabled: !holdsSwipe }} />
         ))}
       </Stack.Navigator>
-      <BackgroundTasks />
+      <Deferred>
+        <BackgroundTasks />
+      </Deferred>
     </NavigationContainer>
   );
 }

@@ -20,7 +20,9 @@ export interface Localizer {
 }
 
 function createTranslate(language: Language, format: Format): Translate {
-  const i18n = new I18n({ [language]: loadStrings[language]() }, { locale: language });
+  const i18n = new I18n({}, { locale: language });
+  // The constructor would deep-copy every string during launch.
+  i18n.translations = { [language]: loadStrings[language]() };
   // One pass: the library's own would fill in a placeholder that a driver typed into an earlier value.
   i18n.interpolate = (_, text, values) =>
     text.replace(/%\{(\w+)\}/g, (placeholder, name: string) => {

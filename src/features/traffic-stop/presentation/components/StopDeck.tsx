@@ -1,9 +1,9 @@
-import { Fragment, useRef, useState } from 'react';
+import { useDeferredValue, useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { SharedValue } from 'react-native-reanimated';
 import { Carousel, type CarouselRef } from 'react-native-reanimated-carousel';
 
 import { Coverable } from '@/components/ui/Coverable';
-import { Deferred } from '@/components/ui/Deferred';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { documentTitle } from '@/src/features/documents/domain/labels';
@@ -16,22 +16,33 @@ import { type StopCard, stopCards, type StopPapers } from '../../domain/stopCard
 import { useCardSwipe } from '../hooks/useCardSwipe';
 import { PaperCard } from './PaperCard';
 
-/** A card this far from its place, as a share of its width, is being swiped and not tapped. */
-const SWIPING = 0.05;
+/** Above this offset, as a fraction of the card's width, a release ends a swipe and does not count as a tap. */
+const MAX_TAP_PROGRESS = 0.05;
+
+interface ViewedImage {
+  card: StopCard;
+  imageId: string;
+}
 
 export function StopDeck({ papers }: { papers: StopPapers }) {
   const { t } = useLocalizer();
   const cards = stopCards(papers, useToday());
+  if (cards.length === 0) {
+    return <EmptyState icon="card-off" title={t('trafficStop.empty.title')} message={t('trafficStop.empty.message')} />;
+  }
+  return <CardCarousel cards={cards} />;
+}
+
+function CardCarousel({ cards }: { cards: StopCard[] }) {
+  const { t } = useLocalizer();
+  // The first card renders alone. All cards follow in a low-priority render, so that none is blank during a swipe.
+  const renderWindowSize = useDeferredValue(cards.length, 1);
   const screen = useWindowDimensions();
   const carousel = useRef<CarouselRef>(null);
   const [current, setCurrent] = useState(0);
   const width = Math.min(screen.width, sizes.column);
   const swipe = useCardSwipe(cards.length, width, setCurrent);
-  const [viewed, setViewed] = useState<{ card: StopCard; imageId: string }>();
-
-  if (cards.length === 0) {
-    return <EmptyState icon="card-off" title={t('trafficStop.empty.title')} message={t('trafficStop.empty.message')} />;
-  }
+  const [viewed, setViewed] = useState<ViewedImage>();
 
   function show(index: number) {
     setCurrent(index);
@@ -56,24 +67,13 @@ export function StopDeck({ papers }: { papers: StopPapers }) {
         data={cards}
         keyExtractor={({ id }) => id}
         defaultIndex={current}
-        // No card is blank while it slides in.
-        renderWindowSize={cards.length}
+        renderWindowSize={renderWindowSize}
         loop={false}
         // Without a width it stays invisible until it has measured itself.
         style={[styles.fill, { width }]}
-        renderItem={({ item: card, index, relativeProgress }) => {
-          const Wrapper = index === 0 ? Fragment : Deferred;
-          return (
-            <Coverable covered={index !== current} style={styles.fill}>
-              <Wrapper>
-                <PaperCard
-                  card={card}
-                  onView={(imageId) => Math.abs(relativeProgress.get()) < SWIPING && setViewed({ card, imageId })}
-                />
-              </Wrapper>
-            </Coverable>
-          );
-        }}
+        renderItem={({ item: card, index, relativeProgress }) => (
+          <CarouselItem card={card} isCurrent={index === current} swipeProgress={relativeProgress} onView={setViewed} />
+        )}
       />
       {viewed && (
         <AttachmentViewer
@@ -84,6 +84,25 @@ export function StopDeck({ papers }: { papers: StopPapers }) {
         />
       )}
     </>
+  );
+}
+
+interface CarouselItemProps {
+  card: StopCard;
+  isCurrent: boolean;
+  swipeProgress: Pick<SharedValue<number>, 'get'>;
+  onView(image: ViewedImage): void;
+}
+
+function CarouselItem({ card, isCurrent, swipeProgress, onView }: CarouselItemProps) {
+  function viewImage(imageId: string) {
+    if (Math.abs(swipeProgress.get()) < MAX_TAP_PROGRESS) onView({ card, imageId });
+  }
+
+  return (
+    <Coverable covered={!isCurrent} style={styles.fill}>
+      <PaperCard card={card} onView={viewImage} />
+    </Coverable>
   );
 }
 

@@ -42,7 +42,9 @@ export function VehicleList({ vehicles, documents }: Garage) {
           <ContinueCards />
           <UnfinishedBackup />
           <ExpiryCard standings={standings} vehicles={active} />
-          <ServiceDueCard />
+          <Deferred>
+            <ServiceDueCard />
+          </Deferred>
           <SectionHeading title={t('vehicles.yours')} />
         </>
       }
