@@ -35,8 +35,6 @@ export function StopDeck({ papers }: { papers: StopPapers }) {
 
 function CardCarousel({ cards }: { cards: StopCard[] }) {
   const { t } = useLocalizer();
-  // The first card renders alone. All cards follow in a low-priority render, so that none is blank during a swipe.
-  const renderWindowSize = useDeferredValue(cards.length, 1);
   const screen = useWindowDimensions();
   const carousel = useRef<CarouselRef>(null);
   const [current, setCurrent] = useState(0);
@@ -67,7 +65,8 @@ function CardCarousel({ cards }: { cards: StopCard[] }) {
         data={cards}
         keyExtractor={({ id }) => id}
         defaultIndex={current}
-        renderWindowSize={renderWindowSize}
+        // No card is blank while it slides in.
+        renderWindowSize={cards.length}
         loop={false}
         // Without a width it stays invisible until it has measured itself.
         style={[styles.fill, { width }]}
@@ -95,13 +94,16 @@ interface CarouselItemProps {
 }
 
 function CarouselItem({ card, isCurrent, swipeProgress, onView }: CarouselItemProps) {
+  // Off-screen cards mount in a low-priority render, after the current one.
+  const isMounted = useDeferredValue(true, isCurrent);
+
   function viewImage(imageId: string) {
     if (Math.abs(swipeProgress.get()) < MAX_TAP_PROGRESS) onView({ card, imageId });
   }
 
   return (
     <Coverable covered={!isCurrent} style={styles.fill}>
-      <PaperCard card={card} onView={viewImage} />
+      {isMounted && <PaperCard card={card} onView={viewImage} />}
     </Coverable>
   );
 }
