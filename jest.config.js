@@ -26,6 +26,8 @@ const phoneProject = (platform) => ({
 
 module.exports = {
   testTimeout: 60_000,
+  // The default is one worker on a two-core machine.
+  maxWorkers: '100%',
   projects: [
     {
       displayName: 'node',

@@ -34,11 +34,13 @@ const stillness = (page) =>
       }),
   );
 
-async function seriousViolations(page) {
+async function findSeriousViolations(page, look) {
+  // The dark look has the same DOM as the light one, which is checked against every rule.
+  const runOnly = look === 'dark' ? ['color-contrast'] : undefined;
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
     .include('#root')
-    .options({ resultTypes: ['violations'] })
+    .options({ resultTypes: ['violations'], runOnly })
     .analyze();
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
@@ -55,7 +57,7 @@ async function inspect(page, look, name) {
     await page.screenshot({ path: `screenshots/${look}/${name}.png`, style: '.panel-handle { display: none }' });
   expect.soft(await page.evaluate(layoutFaults), `Layout of ${name}, ${look}`).toEqual([]);
   if (scaled) await scaled.evaluate((undo) => undo());
-  else expect.soft(await seriousViolations(page), `Accessibility of ${name}, ${look}`).toEqual([]);
+  else expect.soft(await findSeriousViolations(page, look), `Accessibility of ${name}, ${look}`).toEqual([]);
 }
 
 const routesNamedIn = (tour) => [...String(tour).matchAll(/\bsee\(['"](\w+)['"]/g)].map(([, route]) => route);
