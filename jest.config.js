@@ -18,6 +18,7 @@ const phoneProject = (platform) => ({
     ],
   },
   transformIgnorePatterns: [`/node_modules/(?!${PHONE_SOURCES})`, '/node_modules/@react-native/babel-preset/'],
+  setupFiles: ['<rootDir>/dev/system/idleCallbackPolyfill.ts'],
   clearMocks: true,
   // Metro follows this package's "react-native" field, which Jest ignores.
   moduleNameMapper: { ...moduleNameMapper, '^react-native-pdf-renderer$': 'react-native-pdf-renderer/src' },

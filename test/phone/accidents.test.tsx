@@ -19,9 +19,9 @@ jest.mock(
 TextInput.prototype.compareDocumentPosition = () => 0;
 
 // A first run transpiles every library that the app loads.
-const PATIENCE = { timeout: 240_000 };
+const WAIT_OPTIONS = { timeout: 240_000 };
 
-const find = (role, name, state = {}) => screen.findByRole(role, { name, ...state }, PATIENCE);
+const find = (role, name, state = {}) => screen.findByRole(role, { name, ...state }, WAIT_OPTIONS);
 const tap = async (role, name) => {
   const control = await find(role, name);
   await act(async () => fireEvent.press(control));
@@ -50,5 +50,5 @@ test(
     else await tap('button', 'Back');
     expect(await find('tab', 'Notes', { selected: true })).toBeOnTheScreen();
   },
-  PATIENCE.timeout,
+  WAIT_OPTIONS.timeout,
 );

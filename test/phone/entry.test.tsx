@@ -3,8 +3,6 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import { AppRegistry } from 'react-native';
 import 'react-native-gesture-handler/jestSetup';
 
-import '@/dev/system/idleCallbackPolyfill';
-
 import './support/fileSystem';
 import './support/nativeCrypto';
 import './support/nativeNotifications';
@@ -18,8 +16,8 @@ jest.mock(
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 
 // A first run transpiles every library that the app loads.
-const PATIENCE = { timeout: 240_000 };
-jest.setTimeout(PATIENCE.timeout);
+const WAIT_OPTIONS = { timeout: 240_000 };
+jest.setTimeout(WAIT_OPTIONS.timeout);
 
 const keys = new Map();
 const keystore = nativeModule('ExpoSecureStore', {
@@ -65,7 +63,7 @@ beforeAll(async () => {
 
 async function launchAndUnlock() {
   render(<Root />);
-  await screen.findByText(/still locked/, {}, PATIENCE);
+  await screen.findByText(/still locked/, {}, WAIT_OPTIONS);
   authenticateAsync.mockResolvedValueOnce({ success: true });
   fireEvent.press(screen.getByRole('button', { name: 'Unlock' }));
 }
@@ -77,7 +75,7 @@ test('the entry loads no module that only the open vault needs', () => {
 
 test('launch ends on the lock screen, with the key unread', async () => {
   render(<Root />);
-  await screen.findByText(/still locked/, {}, PATIENCE);
+  await screen.findByText(/still locked/, {}, WAIT_OPTIONS);
   expect(screen.getByRole('button', { name: 'Unlock' })).toBeOnTheScreen();
   expect(authenticateAsync).toHaveBeenCalledTimes(1);
   expect(splash.hide).toHaveBeenCalled();
@@ -87,12 +85,12 @@ test('launch ends on the lock screen, with the key unread', async () => {
 test('unlocking creates a vault and shows the tabs', async () => {
   hasCipher = true;
   await launchAndUnlock();
-  expect(await screen.findByRole('tab', { name: 'Vault' }, PATIENCE)).toBeOnTheScreen();
+  expect(await screen.findByRole('tab', { name: 'Vault' }, WAIT_OPTIONS)).toBeOnTheScreen();
   expect([...keys.values()]).toContainEqual(expect.stringMatching(/^[0-9a-f]{64}$/));
 });
 
 test('a build without SQLCipher says that it stores nothing', async () => {
   hasCipher = false;
   await launchAndUnlock();
-  expect(await screen.findByText(/stores nothing without encryption/, {}, PATIENCE)).toBeOnTheScreen();
+  expect(await screen.findByText(/stores nothing without encryption/, {}, WAIT_OPTIONS)).toBeOnTheScreen();
 });

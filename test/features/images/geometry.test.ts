@@ -55,3 +55,11 @@ describe('zooming', () => {
     expect([scale, Math.hypot(x, y)]).toEqual([1, 0]);
   });
 });
+
+test.each([
+  [300_000, [1200, 1200, 1000, 800]],
+  [900_000, [1000, 800]],
+  [5_000_000, [800]],
+])('a full-size JPEG of %d bytes tries print copies of %j px', (fullByteSize, expectedSides) => {
+  expect(selectPrintEncodings('jpeg', fullByteSize).map(({ longestSide }) => longestSide)).toEqual(expectedSides);
+});
