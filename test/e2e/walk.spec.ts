@@ -2,8 +2,6 @@ import { readdirSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import path from 'node:path';
 
-import AxeBuilder from '@axe-core/playwright';
-
 import { screens } from '@/app/navigation/screens';
 import { createLocalizer } from '@/src/infrastructure/localization/createLocalizer';
 
@@ -37,11 +35,10 @@ const stillness = (page) =>
 async function findSeriousViolations(page, look) {
   // The dark look has the same DOM as the light one, which is checked against every rule.
   const runOnly = look === 'dark' ? ['color-contrast'] : undefined;
-  const { violations } = await new AxeBuilder({ page })
-    .setLegacyMode()
-    .include('#root')
-    .options({ resultTypes: ['violations'], runOnly })
-    .analyze();
+  const violations = await page.evaluate(async (options) => (await window.axe.run('#root', options)).violations, {
+    resultTypes: ['violations'],
+    runOnly,
+  });
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) =>
@@ -76,6 +73,7 @@ for (const { locale, viewport, looks } of SETTINGS) {
     for (const [name, tour] of tours) {
       test(name, async ({ page, phone }) => {
         test.slow();
+        await page.addInitScript({ path: require.resolve('axe-core/axe.min.js') });
         const seen = [];
         await tour({
           page,

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 
+import { selectPrintEncodings } from '@/src/features/images/domain/sizing';
 import { EDGES, editsFor, moveFrame, trim, turn, UNTOUCHED } from '@/src/features/images/domain/tidying';
 import { FITTED, MAX_SCALE, panBy, zoomBy } from '@/src/features/images/domain/zoom';
 
