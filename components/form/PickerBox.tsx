@@ -38,13 +38,7 @@ export function PickerBox({ mode, label, chosen, invalid, onPick, onClear, ref }
 
   return (
     <View style={[box.box, invalid && box.invalid]}>
-      <Touchable
-        ref={ref}
-        label={label}
-        accessibilityValue={{ text }}
-        onPress={open}
-        style={[styles.opener, box.withIcon]}
-      >
+      <Touchable ref={ref} label={`${label}, ${text}`} onPress={open} style={[styles.opener, box.withIcon]}>
         {!clearable && <Icon name={mode === 'date' ? 'calendar' : 'clock-outline'} size={20} color="secondary" />}
         <AppText color={chosen ? 'text' : 'secondary'} style={styles.text}>
           {text}

@@ -1,7 +1,7 @@
 import { makeStyles } from '@/src/infrastructure/theme/makeStyles';
 
 import { Icon } from './Icon';
-import { RowContent, type RowContentProps } from './RowContent';
+import { RowContent, type RowContentProps, spokenRow } from './RowContent';
 import { Touchable } from './Touchable';
 import { usePress } from './usePress';
 
@@ -19,8 +19,7 @@ export function SheetOption({ onPress, selected, disabled, ...content }: SheetOp
   return (
     <Touchable
       role={picks ? 'radio' : 'button'}
-      label={content.title}
-      accessibilityHint={content.subtitle}
+      label={spokenRow(content)}
       aria-checked={selected}
       busy={pending}
       disabled={disabled}

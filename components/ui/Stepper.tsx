@@ -34,7 +34,7 @@ export function Stepper({ steps, current, onSelect }: StepperProps) {
           <Touchable
             key={name}
             role="tab"
-            label={name}
+            label={`${index + 1}. ${name}`}
             accessibilityHint={position(index)}
             aria-selected={active}
             onPress={() => onSelect(index)}

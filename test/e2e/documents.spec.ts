@@ -69,9 +69,9 @@ test('a document expires at local midnight, with the app left open', async ({ pa
   await returnAt('2027-04-01T23:30');
   await expect(getButton(page, /^Registration expires today/)).toBeVisible();
   await openVehicle(page, 'KT-482');
-  await expect(getButton(page, 'Registration, Expiring, Expires today')).toBeVisible();
+  await expect(getButton(page, 'Registration, Expires today, Expiring')).toBeVisible();
   await returnAt('2027-04-01T23:59:56');
-  await expect(getButton(page, 'Registration, Expired, Ended Apr 1, 2027')).toBeVisible();
+  await expect(getButton(page, 'Registration, Ended Apr 1, 2027, Expired')).toBeVisible();
 });
 
 test('renewed early, the old card is shown until the new one takes over, and stays viewable', async ({
@@ -114,11 +114,11 @@ test('a gap before a renewal is pointed out, and the old expiry keeps warning', 
 
   await openVehicle(page, 'KT-482');
   await expect(page.getByRole('alert')).toContainText('Mar 15, 2027 to Mar 17, 2027');
-  await expect(getButton(page, 'Insurance, Expiring, 13 days left')).toBeVisible();
+  await expect(getButton(page, 'Insurance, 13 days left, Expiring')).toBeVisible();
   await getButton(page, 'Insurance, Starts Mar 18, 2027').click();
   await fillDocument(page, phone, { Starts: '2027-03-15' });
   await saveForm(page);
-  await expect(getButton(page, 'Insurance, Valid, Renewed')).toBeVisible();
+  await expect(getButton(page, 'Insurance, Renewed, Valid')).toBeVisible();
   await expect(page.getByRole('alert')).toHaveCount(0);
 });
 
@@ -141,7 +141,7 @@ test('further kinds warn like the rest, add no chip, and join a traffic stop onl
   await fillDocument(page, phone, { Title: 'Parking permit', Number: 'ZONE-F' });
   await page.getByRole('switch', { name: 'Show at a traffic stop' }).click();
   await saveForm(page);
-  await expect(getButton(page, 'Parking permit, Valid, No expiry date')).toBeVisible();
+  await expect(getButton(page, 'Parking permit, No expiry date, Valid')).toBeVisible();
 
   await getButton(page, 'Back').click();
   await expect(getButton(page, /^Inspection expires tomorrow/)).toBeVisible();

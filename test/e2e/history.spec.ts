@@ -31,7 +31,7 @@ test('a sold vehicle’s history stays reachable, and its PDF holds only what wa
   await openTab(page, 'Maintenance');
   await expect(page.getByText('No services yet')).toBeVisible();
   await pressButtons(page, /^Change vehicle, Van/);
-  await choose(page, 'Wagon');
+  await choose(page, /^Wagon,/);
   await expect(getButton(page, /^Change vehicle/)).toContainText('51,420 mi · Archived');
   await expect(getButton(page, /^Belt/)).toBeVisible();
 

@@ -35,7 +35,7 @@ test('a spreadsheet is previewed, asked about, kept across a lock and imported o
   await importBoth.click();
   await expect(page.getByRole('heading', { name: '2 entries imported' })).toBeVisible();
   await pressButtons(page, 'View history');
-  await expect(page.getByRole('button', { name: 'Brakes, May 6, 2025, 29,764 mi, €1,240.00' })).toHaveCount(1);
+  await expect(page.getByRole('button', { name: 'Brakes, May 6 · 29,764 mi, €1,240.00' })).toHaveCount(1);
 
   await pressButtons(page, 'More options', 'Import history');
   await phone.chooseFiles('Choose a file', csvFile(OPEN_SHEET));

@@ -6,6 +6,7 @@ import { screens } from '@/app/navigation/screens';
 import { createLocalizer } from '@/src/infrastructure/localization/createLocalizer';
 
 import { expect, test } from '../support/e2e';
+import { findSeriousViolations } from '../screens/axeViolations';
 import { layoutFaults } from '../screens/layoutFaults';
 import { scaleText } from '../screens/scaleText';
 
@@ -32,21 +33,9 @@ const stillness = (page) =>
       }),
   );
 
-async function findSeriousViolations(page, look) {
-  // The dark look has the same DOM as the light one, which is checked against every rule.
-  const runOnly = look === 'dark' ? ['color-contrast'] : undefined;
-  const violations = await page.evaluate(async (options) => (await window.axe.run('#root', options)).violations, {
-    resultTypes: ['violations'],
-    runOnly,
-  });
-  return violations
-    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .flatMap(({ id, nodes }) =>
-      nodes.map(({ html, failureSummary }) => `${id}: ${failureSummary} ${html.slice(0, 200)}`),
-    );
-}
-
 async function inspect(page, look, name) {
+  // The dark look has the same DOM as the light one, which is checked against every rule.
+  const ruleIds = look === 'dark' ? ['color-contrast'] : undefined;
   await page.emulateMedia({ colorScheme: look === 'dark' ? 'dark' : 'light' });
   await stillness(page);
   const scaled = look === 'large-text' && (await page.evaluateHandle(scaleText, 2));
@@ -54,7 +43,8 @@ async function inspect(page, look, name) {
     await page.screenshot({ path: `screenshots/${look}/${name}.png`, style: '.panel-handle { display: none }' });
   expect.soft(await page.evaluate(layoutFaults), `Layout of ${name}, ${look}`).toEqual([]);
   if (scaled) await scaled.evaluate((undo) => undo());
-  else expect.soft(await findSeriousViolations(page, look), `Accessibility of ${name}, ${look}`).toEqual([]);
+  else
+    expect.soft(await page.evaluate(findSeriousViolations, ruleIds), `Accessibility of ${name}, ${look}`).toEqual([]);
 }
 
 const routesNamedIn = (tour) => [...String(tour).matchAll(/\bsee\(['"](\w+)['"]/g)].map(([, route]) => route);

@@ -48,7 +48,7 @@ test(
 
     if (Platform.OS === 'android') await act(async () => backListeners.mock.lastCall[1]());
     else await tap('button', 'Back');
-    expect(await find('tab', 'Notes', { selected: true })).toBeOnTheScreen();
+    expect(await find('tab', '4. Notes', { selected: true })).toBeOnTheScreen();
   },
   WAIT_OPTIONS.timeout,
 );

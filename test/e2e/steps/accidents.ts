@@ -31,7 +31,7 @@ export async function openReport(page: Page, text: string) {
 }
 
 export async function goToStep(page: Page, name: 'Scene' | 'People' | 'Photos' | 'Notes' | 'Review') {
-  await page.getByRole('tab', { name, exact: true }).click();
+  await page.getByRole('tab', { name }).click();
   await expect(page.getByRole('tab', { name, selected: true })).toBeVisible();
 }
 

@@ -2,7 +2,11 @@ import type { Locator, Page } from '@playwright/test';
 
 type Scope = Page | Locator;
 
-export const getButton = (scope: Scope, name: string | RegExp) => scope.getByRole('button', { name, exact: true });
+/** A string `name` matches the whole accessible name, or the title of a row named "title, subtitle". */
+export function getButton(scope: Scope, name: string | RegExp) {
+  const pattern = typeof name === 'string' ? new RegExp(`^${name.replace(/[.*+?^$()|[\]\\]/g, '\\$&')}(, |$)`) : name;
+  return scope.getByRole('button', { name: pattern });
+}
 
 export const getField = (scope: Scope, name: string) => scope.getByRole('textbox', { name, exact: true });
 

@@ -2,7 +2,7 @@ import { expect, type Locator, type Page } from '@playwright/test';
 
 import type { BrowserPhone } from '@/test/support/e2e';
 
-import { pressButtons } from './controls';
+import { getButton, pressButtons } from './controls';
 
 /** Fills a slot, such as "Add front", from the gallery and waits until the pictures are in the form. */
 export async function addImages(phone: BrowserPhone, slot: string, files?) {
@@ -15,7 +15,7 @@ export async function addImages(phone: BrowserPhone, slot: string, files?) {
 /** Ends on the PDF's confirmation, or on a refusal. */
 export async function choosePdf(phone: BrowserPhone, file = pdfCard()) {
   await pressButtons(phone.page, 'Add image');
-  await phone.chooseFiles('PDF file', file);
+  await phone.chooseFiles(getButton(phone.page, 'PDF file'), file);
 }
 
 export const pdfFile = (content: string | Buffer) => ({

@@ -9,7 +9,7 @@ type Entry = 'Service entry' | 'Mileage reading' | 'Fill-up' | 'Service schedule
 
 export const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
 
-export const choose = (page: Page, name: string) => page.getByRole('radio', { name, exact: true }).click();
+export const choose = (page: Page, name: string | RegExp) => page.getByRole('radio', { name, exact: true }).click();
 
 /** A new phone on July 1, 2026, with one vehicle, on the Maintenance tab. */
 export async function startMaintenance(phone: BrowserPhone, vehicle = { Nickname: 'Wagon', Plate: 'KT-482' }) {

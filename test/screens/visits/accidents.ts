@@ -1,7 +1,7 @@
 import type { Tour } from '../Tour';
 
 export const accidentsTour: Tour = async ({ page, phone, t, button, see }) => {
-  const step = (name) => page.getByRole('tab', { name: t(`accidents.step.${name}`), exact: true }).click();
+  const step = (name) => page.getByRole('tab', { name: t(`accidents.step.${name}`) }).click();
   const field = (key) => page.getByRole('textbox', { name: t(key), exact: true });
   const bringToTop = (locator) => locator.evaluate((element) => element.scrollIntoView());
 

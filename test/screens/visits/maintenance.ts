@@ -5,7 +5,7 @@ export const maintenanceTour: Tour = async ({ page, phone, t, button, see }) => 
   const back = () => button(t('common.back')).click();
   async function add(kind) {
     await button(t('maintenance.add')).click();
-    await page.getByRole('button', { name: t(`maintenance.${kind}.name`), exact: true }).click();
+    await button(`${t(`maintenance.${kind}.name`)},`).click();
     await button(t('common.save')).waitFor();
   }
 

@@ -34,6 +34,9 @@ export function SketchField<Values extends FieldValues, Output>({
   const history = useSketchHistory(sketch, onChange);
   const [editing, setEditing] = useState(false);
   const blank = isBlankSketch(sketch);
+  const drawing = sketchDrawing(sketch);
+  // Text shapes are illegible at thumbnail size.
+  const thumbnail = { ...drawing, shapes: drawing.shapes.filter((shape) => 'path' in shape) };
   const close = () => setEditing(false);
 
   return (
@@ -43,7 +46,7 @@ export function SketchField<Values extends FieldValues, Output>({
         subtitle={t(blank ? 'diagrams.sketch.invitation' : `diagrams.roads.${sketch.road}`)}
         leading={
           <View style={styles.thumbnail}>
-            <DrawingView drawing={sketchDrawing(sketch)} />
+            <DrawingView drawing={thumbnail} />
           </View>
         }
         chevron

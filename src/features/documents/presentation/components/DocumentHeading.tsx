@@ -10,8 +10,16 @@ import { DOCUMENT_LOOKS } from '../documentLook';
 type DocumentHeadingProps = ComponentProps<typeof ListCard> & { type: DocumentType; vehicle?: Vehicle };
 
 /** The card on top of the form, which says whose document this is. */
-export function DocumentHeading({ type, vehicle, ...card }: DocumentHeadingProps) {
+export function DocumentHeading({ type, vehicle, label, ...card }: DocumentHeadingProps) {
   const { t } = useLocalizer();
   const owner = vehicle && type !== 'license' ? vehicleTitle(vehicle) : t('documents.everyVehicle');
-  return <ListCard {...DOCUMENT_LOOKS[type]} tileSize={40} subtitle={owner} {...card} />;
+  return (
+    <ListCard
+      {...DOCUMENT_LOOKS[type]}
+      tileSize={40}
+      subtitle={owner}
+      label={`${label ?? card.title}, ${owner}`}
+      {...card}
+    />
+  );
 }

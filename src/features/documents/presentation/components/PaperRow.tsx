@@ -32,7 +32,7 @@ export function PaperRow({ paper: { type, standing, target } }: { paper: Paper }
       tileSize={40}
       title={title}
       subtitle={subtitle}
-      label={`${title}, ${statusWord}, ${subtitle}`}
+      label={`${title}, ${subtitle}, ${statusWord}`}
       trailing={<StatusChip status={status} label={statusWord} />}
       onPress={() => navigation.navigate('DocumentForm', target)}
     />

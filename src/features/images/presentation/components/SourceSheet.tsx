@@ -44,18 +44,19 @@ export function SourceSheet({ slot, allowsPdf, progress, onChoose, onClose }: So
       )}
       {!working && slot && (
         <>
+          <AppText variant="note" color="secondary">
+            {t('images.source.cameraHint')}
+          </AppText>
           <SheetOption
             icon="camera"
             tone="blue"
             title={t('images.source.camera')}
-            subtitle={t('images.source.cameraHint')}
             onPress={() => onChoose('camera', slot)}
           />
           <SheetOption
             icon="image-multiple"
             tone="green"
             title={t('images.source.gallery')}
-            subtitle={t('images.source.galleryHint')}
             onPress={() => onChoose('gallery', slot)}
           />
           {allowsPdf && (

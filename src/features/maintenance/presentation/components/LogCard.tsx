@@ -25,12 +25,13 @@ function ReadingCard({ reading, unit }: { reading: ListedReading; unit: Distance
   const title = odometerText(localizer, reading.odometer, unit) ?? t(`maintenance.${kind}.name`);
   const fuel = [quantityText(localizer, reading), stretch && economyText(localizer, stretch, unit)];
   const cost = costText(localizer, reading);
+  const subtitle = dotted(format.day(date, 'short'), ...fuel);
   return (
     <ListCard
       {...ENTRY_LOOKS[kind]}
       title={title}
-      subtitle={dotted(format.day(date, 'short'), ...fuel)}
-      label={spoken(title, format.day(date), ...fuel, cost, note)}
+      subtitle={subtitle}
+      label={spoken(title, subtitle, cost, note)}
       trailing={cost && <Amount text={cost} />}
       onPress={() => navigation.navigate('ReadingForm', { vehicleId, readingId: id })}
     >

@@ -11,6 +11,7 @@ import { standingText } from '../dueWording';
 import { useAddRecord } from '../hooks/useAddRecord';
 import { useOpenMaintenance } from '../hooks/useOpenMaintenance';
 import { ENTRY_LOOKS, serviceLook } from '../serviceLook';
+import { spoken } from '../wording';
 import { DueChip } from './DueChip';
 import { ServiceItem } from './ServiceItem';
 
@@ -47,6 +48,11 @@ export function MaintenanceSummary({ vehicle }: { vehicle: Vehicle }) {
           {...serviceLook(service.schedule.serviceType)}
           title={service.schedule.serviceType}
           subtitle={standingText(localizer, service)}
+          label={spoken(
+            service.schedule.serviceType,
+            standingText(localizer, service),
+            service.standing && t(`maintenance.due.status.${service.standing.status}`),
+          )}
           trailing={service.standing && <DueChip status={service.standing.status} />}
           onPress={() => open(vehicle.id, 'schedule')}
         />

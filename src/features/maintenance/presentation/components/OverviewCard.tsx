@@ -3,10 +3,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
+import { Touchable } from '@/components/ui/Touchable';
 import type { Vehicle } from '@/src/features/vehicles/domain/Vehicle';
 import { useLocalizer } from '@/src/infrastructure/localization/useLocalizer';
 import { useToday } from '@/src/infrastructure/localization/useToday';
 import { useAppNavigation } from '@/src/infrastructure/navigation/useAppNavigation';
+import { spacing } from '@/src/infrastructure/theme/tokens';
 import { dotted } from '@/src/shared/dotted';
 
 import { useStatisticsQuery } from '../../application/statisticsApi';
@@ -74,19 +76,24 @@ function Teaser({ vehicleId, label, value, note = '', children }: TeaserProps) {
   const { t } = useLocalizer();
   const navigation = useAppNavigation();
   return (
-    <Card
-      label={spoken(label, value, note, t('maintenance.statistics.title'))}
-      onPress={() => navigation.navigate('Statistics', { vehicleId })}
-    >
-      <View style={styles.head}>
+    <Card>
+      <Touchable
+        label={spoken(label, value, note, t('maintenance.statistics.title'))}
+        onPress={() => navigation.navigate('Statistics', { vehicleId })}
+        style={styles.head}
+      >
         <View style={styles.figure}>
           <Figure label={label} value={value} note={note} />
         </View>
         <Icon name="chevron-right" size={20} color="secondary" />
-      </View>
+      </Touchable>
       {children}
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ head: { flexDirection: 'row', alignItems: 'center' }, figure: { flex: 1 } });
+const styles = StyleSheet.create({
+  // The negative margin extends the touch target over the card's padding.
+  head: { flexDirection: 'row', alignItems: 'center', margin: -spacing.md, padding: spacing.md },
+  figure: { flex: 1 },
+});

@@ -9,6 +9,7 @@ import { mostPressingFirst, needsAttention } from '../../domain/due';
 import { standingText } from '../dueWording';
 import { useOpenMaintenance } from '../hooks/useOpenMaintenance';
 import { serviceLook } from '../serviceLook';
+import { spoken } from '../wording';
 import { DueChip } from './DueChip';
 
 /** The most pressing service of any vehicle. Draws nothing while none is due soon. */
@@ -22,12 +23,14 @@ export function ServiceDueCard() {
 
   const { schedule, vehicle, standing } = first;
   const more = others.length > 0 && localizer.t('maintenance.due.more', { count: others.length });
+  const subtitle = dotted(vehicleTitle(vehicle), standingText(localizer, first), more);
   return (
     <ListCard
       {...serviceLook(schedule.serviceType)}
       tileSize={40}
       title={schedule.serviceType}
-      subtitle={dotted(vehicleTitle(vehicle), standingText(localizer, first), more)}
+      subtitle={subtitle}
+      label={spoken(schedule.serviceType, subtitle, localizer.t(`maintenance.due.status.${standing.status}`))}
       trailing={<DueChip status={standing.status} />}
       onPress={() => open(vehicle.id, 'schedule')}
     />

@@ -25,12 +25,13 @@ export function ServiceItem({ as: Item, service, unit, dayLength }: ServiceItemP
   const { id, vehicleId, serviceType, date, hasReceipt } = service;
   const odometer = odometerText(localizer, service.odometer, unit);
   const cost = costText(localizer, service);
+  const subtitle = dotted(format.day(date, dayLength), odometer);
   return (
     <Item
       {...serviceLook(serviceType)}
       title={serviceType}
-      subtitle={dotted(format.day(date, dayLength), odometer)}
-      label={spoken(serviceType, format.day(date), odometer, cost, hasReceipt && t('maintenance.service.hasReceipt'))}
+      subtitle={subtitle}
+      label={spoken(serviceType, subtitle, cost, hasReceipt && t('maintenance.service.hasReceipt'))}
       trailing={(cost || hasReceipt) && <Amount text={cost} hasReceipt={hasReceipt} />}
       onPress={() => navigation.navigate('ServiceForm', { vehicleId, serviceId: id })}
     />

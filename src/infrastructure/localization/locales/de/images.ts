@@ -22,9 +22,8 @@ export const images: Strings['images'] = {
   replace: 'Ersetzen',
   source: {
     camera: 'Kamera',
-    cameraHint: 'Flach hinlegen, bei gutem Licht',
+    cameraHint: 'Fürs Foto flach hinlegen, bei gutem Licht.',
     gallery: 'Galerie',
-    galleryHint: 'Ein vorhandenes Foto oder ein Screenshot',
     pdf: 'PDF-Datei',
     pdfHint: 'Bis zu %{megabytes} MB',
   },

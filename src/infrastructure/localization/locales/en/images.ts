@@ -20,9 +20,8 @@ export const images = {
   replace: 'Replace',
   source: {
     camera: 'Camera',
-    cameraHint: 'Lay it flat, in good light',
+    cameraHint: 'For a photo, lay it flat in good light.',
     gallery: 'Gallery',
-    galleryHint: 'A photo or screenshot you have',
     pdf: 'PDF file',
     pdfHint: 'Up to %{megabytes} MB',
   },

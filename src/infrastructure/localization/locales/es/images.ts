@@ -22,9 +22,8 @@ export const images: Strings['images'] = {
   replace: 'Reemplazar',
   source: {
     camera: 'Cámara',
-    cameraHint: 'Sobre algo plano y con buena luz',
+    cameraHint: 'Para la foto, usa una superficie plana y buena luz.',
     gallery: 'Galería',
-    galleryHint: 'Una foto o captura que ya tienes',
     pdf: 'Archivo PDF',
     pdfHint: 'Hasta %{megabytes} MB',
   },

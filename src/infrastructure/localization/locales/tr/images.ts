@@ -22,9 +22,8 @@ export const images: Strings['images'] = {
   replace: 'Değiştir',
   source: {
     camera: 'Kamera',
-    cameraHint: 'Düz bir yerde, iyi ışıkta çekin',
+    cameraHint: 'Fotoğraf, düz bir zeminde ve iyi ışıkta daha net çıkar.',
     gallery: 'Galeri',
-    galleryHint: 'Mevcut bir fotoğraf veya ekran görüntüsü',
     pdf: 'PDF dosyası',
     pdfHint: 'En fazla %{megabytes} MB',
   },

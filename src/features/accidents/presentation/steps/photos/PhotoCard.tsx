@@ -37,7 +37,7 @@ export function PhotoCard({ photo, number, onOpen }: PhotoCardProps) {
 
   return (
     <Touchable
-      label={[name, title, subject].join(', ')}
+      label={[name, subject, title].join(', ')}
       onPress={() => onOpen(photo.id)}
       onLongPress={lift}
       delayLongPress={DRAG_AFTER_MS}
@@ -46,11 +46,11 @@ export function PhotoCard({ photo, number, onOpen }: PhotoCardProps) {
       <Card style={styles.card}>
         <VaultImage image={photo} variant="thumb" label={name} style={styles.thumbnail} />
         <View style={styles.texts}>
-          <AppText variant={caption ? 'bodyStrong' : 'body'} color={caption ? 'text' : 'secondary'}>
-            {title}
-          </AppText>
           <AppText variant="meta" color="secondary">
             {dotted(name, subject)}
+          </AppText>
+          <AppText variant={caption ? 'bodyStrong' : 'body'} color={caption ? 'text' : 'secondary'}>
+            {title}
           </AppText>
         </View>
         <Icon name="drag" color="secondary" />
