@@ -49,7 +49,7 @@ test('a refused field shows and announces its reason', async () => {
 
 test('a picker that is its own dialog sets the local day and time at once', async () => {
   const onSave = openForm(true);
-  await tap('Expires', 'Pick', 'Time', 'Pick', 'Save');
+  await tap(/^Expires, /, 'Pick', /^Time, /, 'Pick', 'Save');
   expect(onSave).toHaveBeenCalledWith({ plate: 'KT-482', day: '2027-03-01', time: '23:05' });
 });
 
@@ -60,6 +60,6 @@ test.each([
   [['Pick', 'Done', 'Clear Expires'], null],
 ])('in a sheet, %j gives the day %s', async (taps, day) => {
   const onSave = openForm();
-  await tap('Expires', ...taps, 'Save');
+  await tap(/^Expires, /, ...taps, 'Save');
   expect(onSave).toHaveBeenCalledWith({ ...defaultValues, day });
 });
