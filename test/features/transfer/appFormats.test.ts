@@ -158,3 +158,8 @@ describe.each(Object.entries(files))('%s', (_name, text) => {
     expect(again.questions).toEqual(clean.questions);
   });
 });
+
+test('Fuelio: a renamed odometer heading gives the same odometer values', async () => {
+  const expected = column(await read(files.FUELIO), 'odometer');
+  expect(column(await read(files.FUELIO.replace('Odo (km)', 'Counter')), 'odometer')).toEqual(expected);
+});

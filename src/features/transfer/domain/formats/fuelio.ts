@@ -7,6 +7,8 @@ const DISTANCE_UNITS: Record<number, string> = { 0: 'km', 1: 'mi' };
 const FUEL_UNITS: Record<number, string> = { 0: 'l', 1: 'usgal', 2: 'ukgal', 4: 'kg' };
 /** The built-in categories for registration, parking, washing, tolls, fines and insurance, in any language. */
 const EXPENSE_CATEGORIES = [4, 5, 6, 7, 8, 31];
+/** The Log's odometer column, used if its heading was edited. */
+const DEFAULT_ODOMETER_INDEX = 1;
 const NO_TABLE: Table = { headings: [], rows: [] };
 
 const code = (cell: string) => parseInt(cell, 10);
@@ -15,6 +17,7 @@ function fillUps(log: Table, about: (key: string) => string): EntryCells[] {
   const cell = cellsByKey(log);
   const named = log.headings.findIndex(({ meaning }) => meaning === 'quantity');
   const quantityAt = named < 0 ? 2 : named;
+  const hasOdometerHeading = log.headings.some(({ key }) => key === 'odo');
   const firstTank = FUEL_UNITS[code(about('fuelunit'))] ?? log.headings[quantityAt]?.fuelUnit;
   const secondTank = FUEL_UNITS[code(about('fuelunittank2'))];
   return log.rows.map((row) => {
@@ -24,7 +27,7 @@ function fillUps(log: Table, about: (key: string) => string): EntryCells[] {
       skip: totalsSkip(row.cells, date),
       kind: 'fillUp',
       date,
-      odometer: cell(row, 'odo'),
+      odometer: hasOdometerHeading ? cell(row, 'odo') : row.cells[DEFAULT_ODOMETER_INDEX],
       quantity: row.cells[quantityAt],
       fuelUnit: code(cell(row, 'tanknumber')) === 2 ? secondTank : firstTank,
       costs: [cell(row, 'price')],
