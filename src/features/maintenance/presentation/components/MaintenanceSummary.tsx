@@ -22,10 +22,16 @@ export function MaintenanceSummary({ vehicle }: { vehicle: Vehicle }) {
   const today = useToday();
   const add = useAddRecord(vehicle.id);
   const open = useOpenMaintenance();
-  const { currentData: lastService, error, refetch } = useLastServiceQuery(vehicle.id);
-  const { data: allDueServices = [] } = useDueServicesQuery();
-  if (lastService === undefined)
-    return <ProblemBanner error={error} action={{ label: t('common.retry'), onPress: refetch }} />;
+  const lastServiceQuery = useLastServiceQuery(vehicle.id);
+  const dueServicesQuery = useDueServicesQuery();
+  const lastService = lastServiceQuery.currentData;
+  const allDueServices = dueServicesQuery.data;
+  if (lastService === undefined || allDueServices === undefined) {
+    const failedQuery = lastServiceQuery.error ? lastServiceQuery : dueServicesQuery;
+    return (
+      <ProblemBanner error={failedQuery.error} action={{ label: t('common.retry'), onPress: failedQuery.refetch }} />
+    );
+  }
 
   const dueServices = allDueServices.filter((service) => service.vehicle.id === vehicle.id);
   const ranked = isActive(vehicle) ? mostPressingFirst(dueServices, today) : [];
