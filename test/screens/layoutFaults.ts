@@ -5,21 +5,29 @@ export function layoutFaults() {
   const isShown = (element) => element.checkVisibility() && !element.closest('[aria-hidden="true"], [inert]');
   const nameOf = (element) => (element.getAttribute('aria-label') ?? element.textContent).slice(0, 40);
 
+  /** Excludes whitespace, because the space at a line break can extend past its box without being drawn. */
+  function getWordRects(textNode) {
+    return [...textNode.textContent.matchAll(/\S+/g)].map((word) => {
+      const range = document.createRange();
+      range.setStart(textNode, word.index);
+      range.setEnd(textNode, word.index + word[0].length);
+      return range.getBoundingClientRect();
+    });
+  }
+
   const walker = document.createTreeWalker(root, NodeFilter.SHOW_TEXT);
   while (walker.nextNode()) {
     const element = walker.currentNode.parentElement;
     if (!walker.currentNode.textContent.trim() || !isShown(element) || element.closest('svg')) continue;
-    const range = document.createRange();
-    range.selectNodeContents(walker.currentNode);
-    const text = range.getBoundingClientRect();
+    const wordRects = getWordRects(walker.currentNode);
     for (let box = element; box !== root.parentElement; box = box.parentElement) {
       const { overflowX, textOverflow, display } = getComputedStyle(box);
       // Sideways scrolling and an ellipsis are deliberate.
       if (['auto', 'scroll'].includes(overflowX) || textOverflow === 'ellipsis') break;
       const { left, right } = box.getBoundingClientRect();
-      const slack = 6;
-      if (display !== 'contents' && (text.left < left - slack || text.right > right + slack))
-        faults.add(`Overflows: ${nameOf(element)}`);
+      const tolerance = 6;
+      const overflows = wordRects.some((word) => word.left < left - tolerance || word.right > right + tolerance);
+      if (display !== 'contents' && overflows) faults.add(`Overflows: ${nameOf(element)}`);
     }
   }
 

@@ -13,6 +13,9 @@ import { readPdf } from './readPdf';
 import { sampleSnapshot } from './sampleSnapshot';
 import type { PhoneServer } from './webServer';
 
+/** Fixed, so that no test depends on the date or time at which it runs. */
+export const DEFAULT_START_TIME = '2027-01-08T20:30';
+
 interface OpenOptions extends Partial<Pick<PhoneState, 'hasScreenLock' | 'gps'>> {
   sample?: boolean;
   /** Where the clock starts. Text is read in the phone's time zone. */
@@ -71,11 +74,11 @@ export function createBrowserPhone(page: Page, server: PhoneServer) {
     refuse: () => answer('Refuse'),
 
     /** Installs and launches the app, which then waits at its lock screen. */
-    async open({ sample, now, ...state }: OpenOptions = {}) {
+    async open({ sample, now = DEFAULT_START_TIME, ...state }: OpenOptions = {}) {
       await install({ now, ...state });
       if (!sample) return launch(page.goto(server.url));
 
-      const today = await page.evaluate((start) => new Date(start ?? Date.now()).toDateString(), now);
+      const today = await page.evaluate((start) => new Date(start).toDateString(), now);
       const snapshot = sampleSnapshot(server.build, today);
       if (snapshot.restoreTo(folder)) return launch(page.goto(server.url));
       await launch(page.goto(`${server.url}/?sample`));
