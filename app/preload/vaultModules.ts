@@ -1,8 +1,12 @@
 // Metro inlines requires, so calling one of these functions evaluates the module behind its identifier.
+import { NavigationContainer, useNavigationBuilder } from '@react-navigation/native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
+import { documents } from '@/src/features/documents/data/tables';
+import { vehiclesApi } from '@/src/features/vehicles/application/vehiclesApi';
 import { vehicles } from '@/src/features/vehicles/data/tables';
+import { VehicleList } from '@/src/features/vehicles/presentation/components/VehicleList';
 
 import { RootNavigator } from '../navigation/RootNavigator';
 
@@ -13,4 +17,6 @@ export const VAULT_MODULES = [
   () => GestureHandlerRootView,
   () => RootNavigator,
   () => new Intl.DateTimeFormat(),
+  () => [documents, vehiclesApi, VehicleList],
+  () => [NavigationContainer, useNavigationBuilder],
 ];
