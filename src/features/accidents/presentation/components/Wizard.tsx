@@ -1,4 +1,4 @@
-import { useLayoutEffect, useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { BarHeader } from '@/components/ui/BarHeader';
@@ -26,9 +26,7 @@ export function Wizard({ report }: { report: Report }) {
   const scroller = useRef<KeyboardAwareScrollViewRef>(null);
   useLeaveQuestion(draft.autosave);
 
-  useLayoutEffect(() => {
-    scroller.current?.scrollTo({ y: 0, animated: false });
-  }, [step]);
+  useEffect(() => draft.step.subscribe(() => scroller.current?.scrollTo({ y: 0, animated: false })), [draft.step]);
 
   return (
     <Screen
