@@ -1,4 +1,5 @@
 import { expect, test } from '@/test/support/e2e';
+import { onVaultOnDisk } from '@/test/support/vaultOnDisk';
 
 import { fillFields, getButton, getField, pressButtons } from './steps/controls';
 import { addImages } from './steps/images';
@@ -170,4 +171,12 @@ test('a schedule comes due, shows in Vault and on the vehicle, reminds, and is r
   await pressButtons(page, /^Oil change, Every/, 'Delete schedule', 'Delete');
   await expect(page.getByText('Nothing scheduled')).toBeVisible();
   await expect.poll(reminders).toEqual([]);
+});
+
+test('the vehicle page shows an error when the due services query fails', async ({ page, phone }) => {
+  await phone.open({ sample: true });
+  await onVaultOnDisk(phone, (_, connection) => connection.exec('DROP TABLE schedules'));
+  await phone.unlock();
+  await openVehicle(page, 'Family wagon');
+  await expect(page.getByRole('alert')).toContainText('That didn’t work');
 });
