@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useLayoutEffect, useRef } from 'react';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { BarHeader } from '@/components/ui/BarHeader';
@@ -26,7 +26,9 @@ export function Wizard({ report }: { report: Report }) {
   const scroller = useRef<KeyboardAwareScrollViewRef>(null);
   useLeaveQuestion(draft.autosave);
 
-  useEffect(() => draft.step.subscribe(() => scroller.current?.scrollTo({ y: 0, animated: false })), [draft.step]);
+  useLayoutEffect(() => {
+    scroller.current?.scrollTo({ y: 0, animated: false });
+  }, [step]);
 
   return (
     <Screen
