@@ -1,6 +1,7 @@
 import type { Localizer } from '@/src/infrastructure/localization/createLocalizer';
 
 import { DAYS_A_MONTH, type DueService, type RankedService } from '../domain/due';
+import { spoken } from './wording';
 
 /** Further off, months say more than days. */
 const COUNTDOWN_DAYS = 60;
@@ -35,4 +36,9 @@ export function limitsText({ t, format }: Localizer, { due, vehicle }: DueServic
   return date
     ? t('maintenance.due.limits.either', { distance, date })
     : t('maintenance.due.limits.distance', { distance });
+}
+
+/** Returns the accessibility label of a due service's row: its type, `subtitle` and status. */
+export function formatDueServiceLabel({ t }: Localizer, { schedule, standing }: RankedService, subtitle: string) {
+  return spoken(schedule.serviceType, subtitle, standing && t(`maintenance.due.status.${standing.status}`));
 }

@@ -7,11 +7,10 @@ import { useToday } from '@/src/infrastructure/localization/useToday';
 
 import { useDueServicesQuery, useLastServiceQuery } from '../../application/schedulesApi';
 import { mostPressingFirst, needsAttention } from '../../domain/due';
-import { standingText } from '../dueWording';
+import { formatDueServiceLabel, standingText } from '../dueWording';
 import { useAddRecord } from '../hooks/useAddRecord';
 import { useOpenMaintenance } from '../hooks/useOpenMaintenance';
 import { ENTRY_LOOKS, serviceLook } from '../serviceLook';
-import { spoken } from '../wording';
 import { DueChip } from './DueChip';
 import { ServiceItem } from './ServiceItem';
 
@@ -48,21 +47,20 @@ export function MaintenanceSummary({ vehicle }: { vehicle: Vehicle }) {
           onPress={add.service}
         />
       )}
-      {shown.map((service) => (
-        <Row
-          key={service.schedule.id}
-          {...serviceLook(service.schedule.serviceType)}
-          title={service.schedule.serviceType}
-          subtitle={standingText(localizer, service)}
-          label={spoken(
-            service.schedule.serviceType,
-            standingText(localizer, service),
-            service.standing && t(`maintenance.due.status.${service.standing.status}`),
-          )}
-          trailing={service.standing && <DueChip status={service.standing.status} />}
-          onPress={() => open(vehicle.id, 'schedule')}
-        />
-      ))}
+      {shown.map((service) => {
+        const subtitle = standingText(localizer, service);
+        return (
+          <Row
+            key={service.schedule.id}
+            {...serviceLook(service.schedule.serviceType)}
+            title={service.schedule.serviceType}
+            subtitle={subtitle}
+            label={formatDueServiceLabel(localizer, service, subtitle)}
+            trailing={service.standing && <DueChip status={service.standing.status} />}
+            onPress={() => open(vehicle.id, 'schedule')}
+          />
+        );
+      })}
       <Row icon="history" tone="gray" title={t('maintenance.seeAll')} onPress={() => open(vehicle.id, 'service')} />
     </RowGroup>
   );

@@ -11,9 +11,8 @@ import { type ColorName, spacing } from '@/src/infrastructure/theme/tokens';
 import type { Day } from '@/src/shared/day';
 
 import type { DueStatus, RankedService } from '../../domain/due';
-import { intervalText, limitsText, standingText } from '../dueWording';
+import { formatDueServiceLabel, intervalText, limitsText, standingText } from '../dueWording';
 import { serviceLook } from '../serviceLook';
-import { spoken } from '../wording';
 import { DueChip } from './DueChip';
 
 const BAR_COLORS: Record<DueStatus, ColorName> = { overdue: 'error', soon: 'warning', onTrack: 'accent' };
@@ -38,7 +37,7 @@ export function ScheduleCard({ service, today }: { service: RankedService; today
         tileSize={48}
         title={serviceType}
         subtitle={interval}
-        label={spoken(serviceType, interval, standing && t(`maintenance.due.status.${standing.status}`))}
+        label={formatDueServiceLabel(localizer, service, interval)}
         trailing={standing && standing.status !== 'onTrack' && <DueChip status={standing.status} />}
         onPress={() => navigation.navigate('ScheduleForm', { vehicleId, scheduleId: schedule.id })}
       />

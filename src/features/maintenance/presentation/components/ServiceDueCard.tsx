@@ -6,10 +6,9 @@ import { dotted } from '@/src/shared/dotted';
 
 import { useDueServicesQuery } from '../../application/schedulesApi';
 import { mostPressingFirst, needsAttention } from '../../domain/due';
-import { standingText } from '../dueWording';
+import { formatDueServiceLabel, standingText } from '../dueWording';
 import { useOpenMaintenance } from '../hooks/useOpenMaintenance';
 import { serviceLook } from '../serviceLook';
-import { spoken } from '../wording';
 import { DueChip } from './DueChip';
 
 /** The most pressing service of any vehicle. Draws nothing while none is due soon. */
@@ -30,7 +29,7 @@ export function ServiceDueCard() {
       tileSize={40}
       title={schedule.serviceType}
       subtitle={subtitle}
-      label={spoken(schedule.serviceType, subtitle, localizer.t(`maintenance.due.status.${standing.status}`))}
+      label={formatDueServiceLabel(localizer, first, subtitle)}
       trailing={<DueChip status={standing.status} />}
       onPress={() => open(vehicle.id, 'schedule')}
     />
