@@ -1,7 +1,7 @@
 import { reading, running, vaultApi, writing } from '@/src/infrastructure/store/vaultApi';
 
 import { deleteReport, listReports, readReport } from '../data/reportRepository';
-import { markReady, markShared, setInsurerReminder, undoShared, type InsurerReminder } from '../data/statusRepository';
+import { markReady, setInsurerReminder, undoShared, type InsurerReminder } from '../data/statusRepository';
 import type { Report, ReportSummary } from '../domain/Report';
 import { startReport } from './startReport';
 
@@ -17,7 +17,6 @@ export const reportsApi = vaultApi.injectEndpoints({
     startReport: build.mutation<string, void>({ queryFn: running(startReport), invalidatesTags: ['Reports'] }),
     deleteReport: build.mutation<void, string>({ queryFn: writing(deleteReport), invalidatesTags: ['Reports'] }),
     markReady: build.mutation<void, string>({ queryFn: writing(markReady), invalidatesTags: ['Reports'] }),
-    markShared: build.mutation<void, string>({ queryFn: writing(markShared), invalidatesTags: ['Reports'] }),
     undoShared: build.mutation<void, string>({ queryFn: writing(undoShared), invalidatesTags: ['Reports'] }),
     setInsurerReminder: build.mutation<void, InsurerReminder>({
       queryFn: writing(setInsurerReminder),
@@ -32,7 +31,6 @@ export const {
   useStartReportMutation,
   useDeleteReportMutation,
   useMarkReadyMutation,
-  useMarkSharedMutation,
   useUndoSharedMutation,
   useSetInsurerReminderMutation,
 } = reportsApi;
